@@ -1,0 +1,5 @@
+// Compiles global.css with Tailwind, for NativeWind.
+
+export default {
+    plugins: { '@tailwindcss/postcss': {} },
+};

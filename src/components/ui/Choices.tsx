@@ -1,0 +1,65 @@
+// One choice among a few: equal pills for a setting, round chips for a filter.
+
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Tappable } from './Tappable';
+
+interface ChoicesProps<Value> {
+    /** What a screen reader calls the group. */
+    label: string;
+    /** `spokenLabel` is for a label that reads badly aloud, such as EN→KN. */
+    options: readonly { value: Value; label: string; spokenLabel?: string; disabled?: boolean }[];
+    value: Value;
+    onChange: (value: Value) => void;
+}
+
+// Pills are equal while their labels fit, and wrap when large text makes them too wide.
+const SHAPES = { pill: 'grow basis-[4.5rem] rounded-field px-1', chip: 'rounded-full px-4' };
+
+function Choices<Value extends string | number>({
+    label,
+    options,
+    value,
+    onChange,
+    shape,
+}: ChoicesProps<Value> & { shape: keyof typeof SHAPES }): ReactElement {
+    return (
+        <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+            {options.map((option) => {
+                const chosen = option.value === value;
+                const colors = chosen ? 'border-fill bg-fill' : 'border-outline bg-field';
+                const dimming = option.disabled ? 'opacity-40' : '';
+                return (
+                    <Tappable
+                        key={option.value}
+                        role="radio"
+                        aria-checked={chosen}
+                        aria-label={option.spokenLabel ?? option.label}
+                        disabled={option.disabled}
+                        onPress={() => onChange(option.value)}
+                        className={`justify-center border py-1 ${SHAPES[shape]} ${colors} ${dimming}`}
+                    >
+                        <AppText
+                            size="small"
+                            face="bold"
+                            tone={chosen ? 'onfill' : 'quiet'}
+                            className="text-center"
+                        >
+                            {option.label}
+                        </AppText>
+                    </Tappable>
+                );
+            })}
+        </View>
+    );
+}
+
+export function Pills<Value extends string | number>(props: ChoicesProps<Value>): ReactElement {
+    return <Choices {...props} shape="pill" />;
+}
+
+export function FilterChips<Value extends string | number>(props: ChoicesProps<Value>): ReactElement {
+    return <Choices {...props} shape="chip" />;
+}

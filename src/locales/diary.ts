@@ -1,0 +1,5 @@
+// Interface text: diary.
+
+export const en = {};
+
+export const kn: typeof en = {};

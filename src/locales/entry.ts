@@ -1,0 +1,5 @@
+// Interface text: entry.
+
+export const en = {};
+
+export const kn: typeof en = {};

@@ -1,0 +1,5 @@
+// Interface text: pro.
+
+export const en = {};
+
+export const kn: typeof en = {};

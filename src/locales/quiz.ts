@@ -1,0 +1,5 @@
+// Interface text: quiz.
+
+export const en = {};
+
+export const kn: typeof en = {};

@@ -1,0 +1,5 @@
+// Interface text: search.
+
+export const en = {};
+
+export const kn: typeof en = {};

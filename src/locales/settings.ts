@@ -1,0 +1,5 @@
+// Interface text: settings.
+
+export const en = {};
+
+export const kn: typeof en = {};

@@ -1,0 +1,5 @@
+// Interface text: speech.
+
+export const en = {};
+
+export const kn: typeof en = {};

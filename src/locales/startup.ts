@@ -1,0 +1,5 @@
+// Interface text: startup.
+
+export const en = {};
+
+export const kn: typeof en = {};

@@ -1,0 +1,5 @@
+// Interface text: study.
+
+export const en = {};
+
+export const kn: typeof en = {};
