@@ -1,0 +1,3 @@
+// Stands in for style sheets, which only Metro can compile.
+
+export {};
