@@ -1,5 +1,51 @@
-// Interface text: quiz.
+// Interface text for quizzes. The Kannada is model-labelled.
 
-export const en = {};
+export const en = {
+    setupTitle: 'Quiz setup',
+    direction: 'Direction',
+    source: 'Source',
+    sources: { plan: 'Study Plan', all: 'All words' },
+    length: 'Questions',
+    start: 'Start',
+    startFailed: 'The quiz could not be started. Check that the device has free space, and try again.',
+    title: 'Quiz',
+    progress: 'Question {{number}} of {{length}}',
+    right: 'Right answer',
+    wrong: 'Wrong answer',
+    correct: 'Correct',
+    incorrect: 'Wrong. The answer is {{answer}}.',
+    next: 'Next',
+    ended: 'This quiz has ended.',
+    resultTitle: 'Quiz Result',
+    score: 'Score',
+    missed: 'Missed words',
+    noneMissed: 'You missed no words.',
+    addMissed: 'Add missed to plan',
+    missedAreSaved: 'These words are in your plan.',
+    backToPlan: 'Back to Study Plan',
+};
 
-export const kn: typeof en = {};
+export const kn: typeof en = {
+    setupTitle: 'ರಸಪ್ರಶ್ನೆ ಸಿದ್ಧತೆ',
+    direction: 'ದಿಕ್ಕು',
+    source: 'ಮೂಲ',
+    sources: { plan: 'ಕಲಿಕಾ ಯೋಜನೆ', all: 'ಎಲ್ಲ ಪದಗಳು' },
+    length: 'ಪ್ರಶ್ನೆಗಳು',
+    start: 'ಆರಂಭಿಸಿ',
+    startFailed: 'ರಸಪ್ರಶ್ನೆ ಆರಂಭಿಸಲು ಆಗಲಿಲ್ಲ. ಸಾಧನದಲ್ಲಿ ಜಾಗವಿದೆಯೇ ಎಂದು ನೋಡಿ, ಮತ್ತೆ ಪ್ರಯತ್ನಿಸಿ.',
+    title: 'ರಸಪ್ರಶ್ನೆ',
+    progress: 'ಪ್ರಶ್ನೆ {{number}} / {{length}}',
+    right: 'ಸರಿ ಉತ್ತರ',
+    wrong: 'ತಪ್ಪು ಉತ್ತರ',
+    correct: 'ಸರಿ',
+    incorrect: 'ತಪ್ಪು. ಸರಿ ಉತ್ತರ {{answer}}.',
+    next: 'ಮುಂದೆ',
+    ended: 'ಈ ರಸಪ್ರಶ್ನೆ ಮುಗಿದಿದೆ.',
+    resultTitle: 'ಫಲಿತಾಂಶ',
+    score: 'ಅಂಕ',
+    missed: 'ತಪ್ಪಿದ ಪದಗಳು',
+    noneMissed: 'ಯಾವ ಪದವೂ ತಪ್ಪಿಲ್ಲ.',
+    addMissed: 'ತಪ್ಪಿದವನ್ನು ಯೋಜನೆಗೆ ಸೇರಿಸಿ',
+    missedAreSaved: 'ಈ ಪದಗಳು ನಿಮ್ಮ ಯೋಜನೆಯಲ್ಲಿವೆ.',
+    backToPlan: 'ಕಲಿಕಾ ಯೋಜನೆಗೆ ಹಿಂದಿರುಗಿ',
+};

@@ -1,5 +1,61 @@
-// Interface text: settings.
+// Interface text for Settings. The Kannada is model-labelled.
 
-export const en = {};
+export const en = {
+    speech: 'Speech',
+    rate: 'Speech rate',
+    slower: 'Slower',
+    faster: 'Faster',
+    voice: { en: 'English voice', kn: 'Kannada voice' },
+    defaultVoice: 'Default',
+    onlineVoice: '{{name}} (needs internet)',
+    search: 'Search',
+    defaultDirection: 'Default search direction',
+    clearRecent: 'Clear recent searches',
+    recentCleared: 'Recent searches cleared',
+    interface: 'Interface',
+    uiLang: 'Interface language',
+    dictionary: 'Dictionary',
+    words: { en: 'English words', kn: 'Kannada words' },
+    credits: 'Sources and licences',
+    uses: {
+        alar: 'Kannada words and their meanings. The dictionary is offered under the same licence.',
+        padakanaja: 'English–Kannada glossaries. The terms of use are unconfirmed.',
+        leipzig: 'Kannada word frequencies.',
+        symspell: 'Word frequencies of written English.',
+        subtlex: 'Word frequencies of spoken English.',
+        wordnet: 'English parts of speech and antonyms.',
+        core: 'The meanings of everyday words and the Kannada interface text are model-labelled. No Kannada speaker has reviewed them.',
+        noto: 'Fonts.',
+    },
+    core: 'Core word list',
+};
 
-export const kn: typeof en = {};
+export const kn: typeof en = {
+    speech: 'ಉಚ್ಚಾರಣೆ',
+    rate: 'ಮಾತಿನ ವೇಗ',
+    slower: 'ನಿಧಾನವಾಗಿ',
+    faster: 'ವೇಗವಾಗಿ',
+    voice: { en: 'ಇಂಗ್ಲಿಷ್ ಧ್ವನಿ', kn: 'ಕನ್ನಡ ಧ್ವನಿ' },
+    defaultVoice: 'ಪೂರ್ವನಿಯೋಜಿತ',
+    onlineVoice: '{{name}} (ಇಂಟರ್ನೆಟ್ ಬೇಕು)',
+    search: 'ಹುಡುಕಾಟ',
+    defaultDirection: 'ಹುಡುಕಾಟದ ಪೂರ್ವನಿಯೋಜಿತ ದಿಕ್ಕು',
+    clearRecent: 'ಇತ್ತೀಚಿನ ಹುಡುಕಾಟಗಳನ್ನು ಅಳಿಸಿ',
+    recentCleared: 'ಇತ್ತೀಚಿನ ಹುಡುಕಾಟಗಳನ್ನು ಅಳಿಸಲಾಗಿದೆ',
+    interface: 'ಆ್ಯಪ್',
+    uiLang: 'ಆ್ಯಪ್‌ನ ಭಾಷೆ',
+    dictionary: 'ನಿಘಂಟು',
+    words: { en: 'ಇಂಗ್ಲಿಷ್ ಪದಗಳು', kn: 'ಕನ್ನಡ ಪದಗಳು' },
+    credits: 'ಮೂಲಗಳು ಮತ್ತು ಪರವಾನಗಿಗಳು',
+    uses: {
+        alar: 'ಕನ್ನಡ ಪದಗಳು ಮತ್ತು ಅವುಗಳ ಅರ್ಥಗಳು. ಈ ನಿಘಂಟು ಅದೇ ಪರವಾನಗಿಯಡಿ ಲಭ್ಯವಿದೆ.',
+        padakanaja: 'ಇಂಗ್ಲಿಷ್–ಕನ್ನಡ ಪದಕೋಶಗಳು. ಬಳಕೆಯ ಷರತ್ತುಗಳು ಖಚಿತವಾಗಿಲ್ಲ.',
+        leipzig: 'ಕನ್ನಡ ಪದಗಳ ಬಳಕೆಯ ಪ್ರಮಾಣ.',
+        symspell: 'ಬರಹದ ಇಂಗ್ಲಿಷ್‌ನಲ್ಲಿ ಪದಗಳ ಬಳಕೆಯ ಪ್ರಮಾಣ.',
+        subtlex: 'ಮಾತಿನ ಇಂಗ್ಲಿಷ್‌ನಲ್ಲಿ ಪದಗಳ ಬಳಕೆಯ ಪ್ರಮಾಣ.',
+        wordnet: 'ಇಂಗ್ಲಿಷ್ ಪದವರ್ಗಗಳು ಮತ್ತು ವಿರುದ್ಧಾರ್ಥಕ ಪದಗಳು.',
+        core: 'ದಿನಬಳಕೆಯ ಪದಗಳ ಅರ್ಥಗಳನ್ನು ಮತ್ತು ಆ್ಯಪ್‌ನ ಕನ್ನಡ ಪಠ್ಯವನ್ನು ಭಾಷಾ ಮಾದರಿಯೊಂದು ಬರೆದಿದೆ. ಕನ್ನಡ ಬಲ್ಲವರು ಇನ್ನೂ ಪರಿಶೀಲಿಸಿಲ್ಲ.',
+        noto: 'ಅಕ್ಷರಶೈಲಿಗಳು.',
+    },
+    core: 'ಮೂಲ ಪದಪಟ್ಟಿ',
+};
