@@ -15,6 +15,8 @@ import { DatabaseProvider } from '@/context/database';
 import { ThemeProvider } from '@/context/theme';
 import { useLaunch } from '@/hooks/use-launch';
 
+export { CrashScreen as ErrorBoundary } from '@/components/startup/CrashScreen';
+
 /** Puts the tabs under a screen that is opened by a link or a reload. */
 export const unstable_settings = { anchor: '(tabs)' };
 

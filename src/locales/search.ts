@@ -1,5 +1,56 @@
-// Interface text: search.
+// Interface text of the Search screen. The Kannada is model-labelled.
 
-export const en = {};
+export const en = {
+    field: 'Search for a word',
+    placeholder: { auto: 'English or Kannada word', en_kn: 'English word', kn_en: 'Kannada word' },
+    direction: 'Search direction',
+    searched: { en: 'English → Kannada', kn: 'Kannada → English' },
+    count_one: '{{count}} suggestion',
+    count_other: '{{count}} suggestions',
+    baseForm: 'base form',
+    section: {
+        didYouMean: 'Did you mean',
+        more: 'More matches',
+        near: 'Near spellings',
+        soundAlikes: 'Kannada words that sound like this',
+    },
+    noMatch: 'No match',
+    noMatchHelp: 'Check the spelling, or try fewer letters.',
+    tooLong: 'That is too long for a word. Use {{limit}} characters or fewer.',
+    otherScript: 'That is Kannada, and you are searching English words.',
+    switchDirection: 'Search Kannada to English',
+    failed: 'The dictionary could not be searched.',
+    recent: 'Recent searches',
+    recentFailed: 'Recent searches could not be read.',
+    welcome: 'Look up a word',
+    welcomeHelp: 'Type in English, in Kannada, or Kannada in Latin letters. It all works offline.',
+    starter:
+        'This is the starter dictionary, with only {{words}} common words. The full one is not installed.',
+};
 
-export const kn: typeof en = {};
+export const kn: typeof en = {
+    field: 'ಪದ ಹುಡುಕಿ',
+    placeholder: { auto: 'ಇಂಗ್ಲಿಷ್ ಅಥವಾ ಕನ್ನಡ ಪದ', en_kn: 'ಇಂಗ್ಲಿಷ್ ಪದ', kn_en: 'ಕನ್ನಡ ಪದ' },
+    direction: 'ಹುಡುಕಾಟದ ದಿಕ್ಕು',
+    searched: { en: 'ಇಂಗ್ಲಿಷ್ → ಕನ್ನಡ', kn: 'ಕನ್ನಡ → ಇಂಗ್ಲಿಷ್' },
+    count_one: '{{count}} ಸಲಹೆ',
+    count_other: '{{count}} ಸಲಹೆಗಳು',
+    baseForm: 'ಮೂಲ ರೂಪ',
+    section: {
+        didYouMean: 'ನೀವು ಹುಡುಕಿದ್ದು ಇದೇ?',
+        more: 'ಇನ್ನಷ್ಟು ಪದಗಳು',
+        near: 'ಹತ್ತಿರದ ಕಾಗುಣಿತಗಳು',
+        soundAlikes: 'ಇದೇ ಉಚ್ಚಾರದ ಕನ್ನಡ ಪದಗಳು',
+    },
+    noMatch: 'ಹೊಂದುವ ಪದವಿಲ್ಲ',
+    noMatchHelp: 'ಕಾಗುಣಿತ ಪರಿಶೀಲಿಸಿ, ಅಥವಾ ಕಡಿಮೆ ಅಕ್ಷರಗಳನ್ನು ಬರೆಯಿರಿ.',
+    tooLong: 'ಇದು ತುಂಬಾ ಉದ್ದವಾಗಿದೆ. ಹೆಚ್ಚೆಂದರೆ {{limit}} ಅಕ್ಷರಗಳನ್ನು ಬಳಸಿ.',
+    otherScript: 'ಇದು ಕನ್ನಡ ಪದ, ಆದರೆ ನೀವು ಇಂಗ್ಲಿಷ್ ಪದಗಳಲ್ಲಿ ಹುಡುಕುತ್ತಿದ್ದೀರಿ.',
+    switchDirection: 'ಕನ್ನಡದಿಂದ ಇಂಗ್ಲಿಷ್‌ಗೆ ಹುಡುಕಿ',
+    failed: 'ನಿಘಂಟಿನಲ್ಲಿ ಹುಡುಕಲು ಆಗಲಿಲ್ಲ.',
+    recent: 'ಇತ್ತೀಚಿನ ಹುಡುಕಾಟಗಳು',
+    recentFailed: 'ಇತ್ತೀಚಿನ ಹುಡುಕಾಟಗಳನ್ನು ಓದಲು ಆಗಲಿಲ್ಲ.',
+    welcome: 'ಪದದ ಅರ್ಥ ನೋಡಿ',
+    welcomeHelp: 'ಇಂಗ್ಲಿಷ್‌ನಲ್ಲಿ, ಕನ್ನಡದಲ್ಲಿ, ಅಥವಾ ಕನ್ನಡ ಪದವನ್ನು ಇಂಗ್ಲಿಷ್ ಅಕ್ಷರಗಳಲ್ಲಿ ಬರೆಯಿರಿ. ಇಂಟರ್ನೆಟ್ ಬೇಕಿಲ್ಲ.',
+    starter: 'ಇದು ಆರಂಭಿಕ ನಿಘಂಟು: ಇದರಲ್ಲಿ {{words}} ಸಾಮಾನ್ಯ ಪದಗಳು ಮಾತ್ರ ಇವೆ. ಪೂರ್ಣ ನಿಘಂಟು ಸ್ಥಾಪಿತವಾಗಿಲ್ಲ.',
+};

@@ -13,23 +13,33 @@ interface ChoicesProps<Value> {
     options: readonly { value: Value; label: string; spokenLabel?: string; disabled?: boolean }[];
     value: Value;
     onChange: (value: Value) => void;
+    /** The option that an automatic choice has settled on, which is tinted. */
+    hinted?: Value;
 }
 
 // Pills are equal while their labels fit, and wrap when large text makes them too wide.
 const SHAPES = { pill: 'grow basis-[4.5rem] rounded-field px-1', chip: 'rounded-full px-4' };
+
+const LOOKS = {
+    chosen: { colors: 'border-fill bg-fill', tone: 'onfill' },
+    hinted: { colors: 'border-brand bg-tint', tone: 'link' },
+    plain: { colors: 'border-outline bg-field', tone: 'quiet' },
+} as const;
 
 function Choices<Value extends string | number>({
     label,
     options,
     value,
     onChange,
+    hinted,
     shape,
 }: ChoicesProps<Value> & { shape: keyof typeof SHAPES }): ReactElement {
     return (
         <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
             {options.map((option) => {
                 const chosen = option.value === value;
-                const colors = chosen ? 'border-fill bg-fill' : 'border-outline bg-field';
+                const unchosen = option.value === hinted ? LOOKS.hinted : LOOKS.plain;
+                const { colors, tone } = chosen ? LOOKS.chosen : unchosen;
                 const dimming = option.disabled ? 'opacity-40' : '';
                 return (
                     <Tappable
@@ -41,12 +51,7 @@ function Choices<Value extends string | number>({
                         onPress={() => onChange(option.value)}
                         className={`justify-center border py-1 ${SHAPES[shape]} ${colors} ${dimming}`}
                     >
-                        <AppText
-                            size="small"
-                            face="bold"
-                            tone={chosen ? 'onfill' : 'quiet'}
-                            className="text-center"
-                        >
+                        <AppText size="small" face="bold" tone={tone} className="text-center">
                             {option.label}
                         </AppText>
                     </Tappable>

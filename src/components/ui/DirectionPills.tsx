@@ -12,6 +12,7 @@ interface DirectionPillsProps<Direction> {
     directions: readonly Direction[];
     value: Direction;
     onChange: (direction: Direction) => void;
+    hinted?: Direction;
 }
 
 export function DirectionPills<Direction extends SearchDirection>({

@@ -1,6 +1,6 @@
 // What a screen shows when it has nothing to list, or could not load: centred, with a way onward.
 
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
@@ -12,9 +12,10 @@ interface EmptyStateProps {
     title?: string;
     text?: string;
     action?: { label: string; onPress: () => void };
+    children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, text, action }: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, title, text, action, children }: EmptyStateProps): ReactElement {
     return (
         <View className="items-center gap-2 px-4 py-8">
             {icon && (
@@ -33,6 +34,7 @@ export function EmptyState({ icon, title, text, action }: EmptyStateProps): Reac
                 </AppText>
             ) : null}
             {action && <Button kind="plain" className="max-w-full" {...action} />}
+            {children}
         </View>
     );
 }

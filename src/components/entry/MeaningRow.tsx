@@ -1,0 +1,48 @@
+// One numbered meaning. It opens its own entry, where it has one.
+
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { PartOfSpeechLabel } from '@/components/ui/PartOfSpeechLabel';
+import { Tappable } from '@/components/ui/Tappable';
+import type { Entry } from '@/models/entry';
+import type { Meaning } from '@/models/entry-detail';
+import { openEntry } from '@/utils/open-entry';
+
+const TEXT_BOX = 'flex-1 flex-row items-baseline gap-2 py-2.5 pl-3.5';
+
+export function MeaningRow({ meaning, entry }: { meaning: Meaning; entry: Entry }): ReactElement {
+    const { order, gloss, romanized, pos, target } = meaning;
+    const text = (
+        <>
+            <AppText size="small" tone="quiet" className="min-w-5">{`${order}.`}</AppText>
+            <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+                <AppText
+                    size={romanized || target ? 'word' : 'body'}
+                    tone={target ? 'link' : 'ink'}
+                    className="shrink"
+                >
+                    {gloss}
+                </AppText>
+                {romanized ? (
+                    <AppText size="small" tone="quiet" className="shrink">
+                        {romanized}
+                    </AppText>
+                ) : null}
+                {pos && pos !== entry.pos ? <PartOfSpeechLabel pos={pos} /> : null}
+            </View>
+        </>
+    );
+    return (
+        <View testID="meaning" className="flex-row items-center pr-1">
+            {target ? (
+                <Tappable onPress={() => openEntry(target)} className={TEXT_BOX}>
+                    {text}
+                </Tappable>
+            ) : (
+                <View className={TEXT_BOX}>{text}</View>
+            )}
+        </View>
+    );
+}
