@@ -2,24 +2,17 @@
 
 import { join } from 'node:path';
 
-import { compile } from './compile';
-import { fingerprint } from './fingerprint';
-import { publish } from './output';
+import { buildDictionary } from './build';
 import { PROJECT_ROOT, readSettings } from './settings';
-import { readCoreList } from './sources/core-list';
+import { USUAL_PLACES } from './sources/locate';
+
+function report(line: string): void {
+    console.log(`${process.uptime().toFixed(0).padStart(3)} s  ${line}`);
+}
 
 async function main(): Promise<void> {
     const settings = readSettings(process.argv.slice(2), process.env);
-    const dataDir = join(PROJECT_ROOT, 'data');
-    const words = compile(readCoreList(dataDir));
-    console.log(
-        await publish(
-            settings.outDir,
-            words,
-            { kind: 'starter', glossaries: false },
-            fingerprint(dataDir, 'starter', false),
-        ),
-    );
+    await buildDictionary(settings, { dataDir: join(PROJECT_ROOT, 'data'), places: USUAL_PLACES, report });
 }
 
 main().catch((error: Error) => {

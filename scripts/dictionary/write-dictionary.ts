@@ -7,6 +7,7 @@ import { DICTIONARY_SCHEMA } from '@/storage/dictionary-schema';
 import type { SqlDatabase } from '@/storage/sql-database';
 
 import { openNodeDatabase } from '../support/node-database';
+import { writeSearchIndex } from './write-search-index';
 
 export interface DictionarySense {
     gloss: string;
@@ -49,6 +50,7 @@ export async function fillDictionary(db: SqlDatabase, words: readonly Dictionary
     for (const [index, { word }] of sorted.entries()) {
         await insertWord(db, index + 1, word, ids);
     }
+    await writeSearchIndex(db);
     await db.execAsync('COMMIT');
 }
 
