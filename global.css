@@ -41,24 +41,27 @@
     --color-purple: var(--purple);
 }
 
-/* Kannada hangs consonants below the line (ಲಕ್ಷ್ಮಿ, ರಾಷ್ಟ್ರ), so every size has tall lines. */
+/*
+ * Kannada hangs consonants below the line (ಲಕ್ಷ್ಮಿ, ರಾಷ್ಟ್ರ), so every size has tall lines.
+ * On phones react-native-css drops a line height unless it comes through var().
+ */
 @utility type-display {
     font-size: 1.875rem;
-    line-height: 1.6;
+    line-height: var(--tall, 1.6);
 }
 @utility type-title {
     font-size: 1.25rem;
-    line-height: 1.6;
+    line-height: var(--tall, 1.6);
 }
 @utility type-word {
     font-size: 1.0625rem;
-    line-height: 1.6;
+    line-height: var(--tall, 1.6);
 }
 @utility type-body {
     font-size: 0.9375rem;
-    line-height: 1.6;
+    line-height: var(--tall, 1.6);
 }
 @utility type-small {
     font-size: 0.8125rem;
-    line-height: 1.6;
+    line-height: var(--tall, 1.6);
 }

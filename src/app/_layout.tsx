@@ -14,6 +14,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { DatabaseProvider } from '@/context/database';
 import { ThemeProvider } from '@/context/theme';
 import { useLaunch } from '@/hooks/use-launch';
+import { useQuizRecovery } from '@/hooks/use-quiz-recovery';
 
 export { CrashScreen as ErrorBoundary } from '@/components/startup/CrashScreen';
 
@@ -21,6 +22,7 @@ export { CrashScreen as ErrorBoundary } from '@/components/startup/CrashScreen';
 export const unstable_settings = { anchor: '(tabs)' };
 
 function Screens(): ReactElement {
+    useQuizRecovery();
     return (
         <Stack
             screenOptions={{

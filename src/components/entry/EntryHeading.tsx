@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { StarButton } from '@/components/study/StarButton';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { PartOfSpeechLabel } from '@/components/ui/PartOfSpeechLabel';
@@ -39,6 +40,7 @@ export function EntryHeading({ entry }: { entry: EntryDetail }): ReactElement {
                 </View>
             </View>
             <View className="flex-row rounded-full bg-panel px-1">
+                <StarButton entry={entry} />
                 <IconButton icon="copy-outline" label={t('entry.copy')} onPress={() => void copy()} />
             </View>
         </View>
