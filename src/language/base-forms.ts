@@ -31,12 +31,16 @@ const UNKNOWN_PART_ODDS = 0.2;
 const SHARE_OF_BEST = 1 / 100;
 /** A headword is not read as a form of a far rarer word: number is not "more numb". */
 const SHARE_OF_OWN = 1 / 10;
+/** Nor is it read by a far-fetched rule: ಬರ is a drought, not "he won't come". */
+const LEAST_ODDS_FOR_HEADWORD = 0.06;
 
 /** The headwords that `word` is a form of, best first. Never `word` itself. */
 export function findBaseForms(lang: Lang, word: string, lookUp: LookUp): string[] {
     const scores = new Map<string, number>();
     const known = new Map<string, KnownWord | undefined>();
-    for (const reading of readPhrase(lang, word)) {
+    const own = lookUp(word);
+    const readings = readPhrase(lang, word, own ? LEAST_ODDS_FOR_HEADWORD : LEAST_ODDS);
+    for (const reading of readings) {
         const { base } = reading;
         if (!known.has(base)) {
             known.set(base, lookUp(base));
@@ -50,7 +54,7 @@ export function findBaseForms(lang: Lang, word: string, lookUp: LookUp): string[
         return [];
     }
     const ranked = [...scores].sort((a, b) => b[1] - a[1]);
-    const least = Math.max(ranked[0][1] * SHARE_OF_BEST, (lookUp(word)?.frequency ?? 0) * SHARE_OF_OWN);
+    const least = Math.max(ranked[0][1] * SHARE_OF_BEST, (own?.frequency ?? 0) * SHARE_OF_OWN);
     return ranked.filter(([, score]) => score >= least).map(([base]) => base);
 }
 
@@ -66,11 +70,11 @@ function scoreReading({ fits, odds }: Reading, found: KnownWord | undefined): nu
 }
 
 /** A term takes its ending on the last word (ice creams), or in English on the first (gave up). */
-function readPhrase(lang: Lang, phrase: string): Reading[] {
+function readPhrase(lang: Lang, phrase: string, leastOdds: number): Reading[] {
     const words = phrase.split(' ');
     const places = lang === 'en' && words.length > 1 ? [words.length - 1, 0] : [words.length - 1];
     return places.flatMap((place) => {
-        const readings = readWord(lang, words[place]);
+        const readings = readWord(lang, words[place], leastOdds);
         if (words.length === 1) {
             return readings;
         }
@@ -82,7 +86,7 @@ function readPhrase(lang: Lang, phrase: string): Reading[] {
 }
 
 /** Undoes endings from the outside in, along every chain of rules that fits. */
-function readWord(lang: Lang, word: string): Reading[] {
+function readWord(lang: Lang, word: string, leastOdds: number): Reading[] {
     const grammar = GRAMMARS[lang];
     const index = (indexes[lang] ??= indexRules(grammar));
     const whole = grammar.toLetters(word);
@@ -100,7 +104,7 @@ function readWord(lang: Lang, word: string): Reading[] {
 
     function undo(rules: Rule<string>[] | undefined, letters: string, odds: number): void {
         rules?.forEach((rule) => {
-            if (!letters.endsWith(rule.ending) || odds * rule.odds < LEAST_ODDS) {
+            if (!letters.endsWith(rule.ending) || odds * rule.odds < leastOdds) {
                 return;
             }
             const rest = letters.slice(0, letters.length - rule.ending.length);

@@ -4,6 +4,7 @@ export type Kind =
     | 'word'
     | 'bare' // without its clitics: ಮನೆಗೆ in ಮನೆಗೂ
     | 'noun' // ಮನೆ, ಮನೆಗಳು, ಮಾಡುವುದು
+    | 'counted' // a pronoun or number, whose cases take ಅರ: ಎರಡರ
     | 'genitive' // ಮನೆಯ, on which most cases and postpositions are built
     | 'dative' // ಮನೆಗೆ
     | 'case' // any other case: ಮನೆಯಲ್ಲಿ
@@ -12,6 +13,7 @@ export type Kind =
     | 'present' // the stem ಮಾಡುತ್ತು
     | 'past' // the stem ಮಾಡಿದು
     | 'strong' // a past stem that is the participle too: ಬಂದು
+    | 'contingent' // the stem of "might": ಮಾಡಿಯು, ಬಂದು
     | 'participle' // ಮಾಡಿ, ಬಂದು
     | 'ongoing' // ಮಾಡುತ್ತ
     | 'relative' // ಮಾಡುವ, ಮಾಡಿದ

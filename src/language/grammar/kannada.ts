@@ -10,7 +10,7 @@ import type { Grammar, Rule } from './rules';
 
 const GLIDE = /([ಆಇಈಎಏಐ]ಯ|[ಅಆಉಊಋಓಔ]ವ)$/;
 /** ಕೈ, ಹೂ and ಬಸ್ are words, but a letter's name is never a stem, though Alar lists them all. */
-const LONG_ENOUGH = /^(...|.[ಆಈಊಐಓ])/;
+const LONG_ENOUGH = /^(...|.[ಈಊಐಓ])/;
 
 function stemsOf(rest: string, { ending, replacement, stem }: Rule<Kind>): string[] {
     const joinsByVowel = !replacement && ending >= 'ಅ' && ending < 'ಕ';
@@ -41,6 +41,7 @@ export const KANNADA: Grammar<Kind> = {
         bare: PARTS_OF_SPEECH.filter((part) => part !== 'verb' && part !== 'affix'),
         // Adjectives and words of place and time take cases too: ಸುಲಭವಾಗಿ, ಇಂದಿನ.
         noun: ['noun', 'pronoun', 'numeral', 'adjective', 'adverb', 'preposition', 'determiner'],
+        counted: ['pronoun', 'numeral', 'determiner'],
         adjective: ['adjective', 'determiner'],
         verb: ['verb'],
     },

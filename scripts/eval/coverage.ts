@@ -1,0 +1,66 @@
+// How much running text reaches an entry, directly or by its ending.
+
+import { join } from 'node:path';
+
+import { toSearchKey } from '@/language/search-key';
+import { type Searcher, searcherFor } from '@/search/searcher';
+
+import { sortByScore } from '../dictionary/collections';
+import { PROJECT_ROOT } from '../dictionary/settings';
+import { locateSources, readSourceList, USUAL_PLACES } from '../dictionary/sources/locate';
+import { type Counts, readCounts, readSpokenEnglish } from '../dictionary/sources/word-counts';
+import { openBuiltDictionary } from '../support/built-dictionary';
+import { type Figure, percent } from '../support/figures';
+
+const COMMONEST_FORMS = 5000;
+/** Numbers and runs of several words are not word forms. Names and stray letters are counted. */
+const WORD_FORM = /^[\p{L}\p{M}']+$/u;
+
+/** These counts also rank the dictionary and chose its core list, so they are not held-out text. */
+export async function measure(): Promise<Figure[]> {
+    const searcher = searcherFor(openBuiltDictionary());
+    const texts: [name: string, counts: Counts, target: number][] = [
+        ['written English', await readSourceCounts('symspell-en/'), 0.97],
+        ['spoken English', readSpokenEnglish().counts, 0.97],
+        ['Kannada', await readSourceCounts('leipzig-kn/'), 0.9],
+    ];
+    const figures: Figure[] = [];
+    for (const [name, counts, target] of texts) {
+        const { direct, byEnding } = await shareReached(searcher, counts);
+        figures.push({
+            measure: `Running ${name} that reaches an entry (${COMMONEST_FORMS} commonest forms, weighted)`,
+            result: percent(direct + byEnding),
+            reference: `Without endings: ${percent(direct)}`,
+            target: { text: percent(target), met: direct + byEnding >= target },
+        });
+    }
+    return figures;
+}
+
+async function readSourceCounts(folderName: string): Promise<Counts> {
+    const files = readSourceList(join(PROJECT_ROOT, 'data')).filter(({ file }) =>
+        file.startsWith(folderName),
+    );
+    const places = { ...USUAL_PLACES, chosenDir: process.env.DICTIONARY_SOURCES || undefined };
+    return readCounts(join(await locateSources(files, places, console.log), files[0].file));
+}
+
+async function shareReached(
+    searcher: Searcher,
+    counts: Counts,
+): Promise<{ direct: number; byEnding: number }> {
+    const forms = [...counts].filter(([form]) => WORD_FORM.test(form));
+    let total = 0;
+    let direct = 0;
+    let byEnding = 0;
+    for (const [form, count] of sortByScore(forms, ([, uses]) => uses).slice(0, COMMONEST_FORMS)) {
+        const { matches, baseForms } = await searcher.suggest(form, 'auto');
+        total += count;
+        if (matches.length > 0 && toSearchKey(matches[0].normalized) === toSearchKey(form)) {
+            direct += count;
+        } else if (baseForms.length > 0) {
+            byEnding += count;
+        }
+    }
+    return { direct: direct / total, byEnding: byEnding / total };
+}
