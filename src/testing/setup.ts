@@ -3,8 +3,10 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getNetworkStateAsync } from 'expo-network';
 
 import { device, killProcess, resetDevice } from './device';
+import { resetServices } from './services';
 import { resetStores } from './stand-ins/zustand';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -27,6 +29,8 @@ jest.mock('expo-asset', () => {
     return actual;
 });
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-network', () => ({ getNetworkStateAsync: jest.fn() }));
+jest.mock('@/services/choose-services', () => require('./services'));
 // NativeWind's runtime needs the style sheet that Metro compiles.
 jest.mock('nativewind', () => ({
     VariableContextProvider: ({ children }: { children: unknown }) => children,
@@ -38,6 +42,8 @@ beforeEach(async () => {
     jest.clearAllTimers();
     resetDevice();
     resetStores();
+    resetServices();
+    jest.mocked(getNetworkStateAsync).mockResolvedValue({ isInternetReachable: true });
     await AsyncStorage.clear();
     jest.mocked(AsyncStorage.multiSet).mockImplementation(async (...args) => {
         if (device.isDiskFull) {
