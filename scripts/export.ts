@@ -6,11 +6,12 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
 import { findExportFaults } from './support/check-export';
+import { runCommand } from './support/run-command';
 import { buildDictionaryIfStale, runExpo } from './support/run-tools';
 
 const PLATFORMS = ['android', 'ios', 'web'];
 
-function main(): void {
+async function main(): Promise<void> {
     const { values } = parseArgs({
         options: {
             platform: { type: 'string', multiple: true, default: PLATFORMS },
@@ -37,9 +38,4 @@ function main(): void {
     }
 }
 
-try {
-    main();
-} catch (error) {
-    console.error((error as Error).message);
-    process.exitCode = 1;
-}
+runCommand(main);
