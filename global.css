@@ -65,3 +65,9 @@
     font-size: 0.8125rem;
     line-height: var(--tall, 1.6);
 }
+
+/* Noto Sans Kannada sets its letters high in the line. This lowers them, in a box of the same height. */
+@utility lowered {
+    margin-top: 0.1875rem;
+    margin-bottom: -0.1875rem;
+}

@@ -12,7 +12,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { MessageBar } from '@/components/ui/MessageBar';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { DatabaseProvider } from '@/context/database';
+import { ServicesProvider } from '@/context/services';
 import { ThemeProvider } from '@/context/theme';
+import { useEntitlementRefresh } from '@/hooks/use-entitlement-refresh';
 import { useLaunch } from '@/hooks/use-launch';
 import { useQuizRecovery } from '@/hooks/use-quiz-recovery';
 
@@ -23,6 +25,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 function Screens(): ReactElement {
     useQuizRecovery();
+    useEntitlementRefresh();
     return (
         <Stack
             screenOptions={{
@@ -44,7 +47,9 @@ export default function RootLayout(): ReactElement {
                 <ThemeProvider>
                     <ActionSheetProvider>
                         <>
-                            <DatabaseProvider>{ready && <Screens />}</DatabaseProvider>
+                            <DatabaseProvider>
+                                <ServicesProvider>{ready && <Screens />}</ServicesProvider>
+                            </DatabaseProvider>
                             <MessageBar />
                         </>
                     </ActionSheetProvider>

@@ -8,8 +8,8 @@ export interface Meaning {
     /** For a Kannada meaning of an English word. */
     romanized: string | null;
     pos: PartOfSpeech | null;
-    /** The meaning's own entry, where it has one. */
-    target: WordKey | null;
+    /** The meaning's own entry, where it has one. A definition leads to a word that sums it up. */
+    target: (WordKey & Pick<Entry, 'headword'>) | null;
 }
 
 export interface EntryDetail extends Entry {

@@ -9,7 +9,7 @@ import type { SqlDatabase } from './sql-database';
 const ENTRY = 'SELECT * FROM Entry WHERE lang = ? AND normalized = ?';
 
 const SENSES = `
-    SELECT "order", gloss, Sense.pos, Entry.lang, Entry.normalized
+    SELECT "order", gloss, Sense.pos, Entry.lang, Entry.normalized, Entry.headword
     FROM Sense LEFT JOIN Entry ON Entry.id = Sense.targetEntryId
     WHERE entryId = ?
     ORDER BY "order"`;
@@ -26,15 +26,16 @@ interface SenseRow {
     pos: PartOfSpeech | null;
     lang: Lang | null;
     normalized: string | null;
+    headword: string | null;
 }
 
-function toMeaning({ order, gloss, pos, lang, normalized }: SenseRow, entry: Entry): Meaning {
+function toMeaning({ order, gloss, pos, lang, normalized, headword }: SenseRow, entry: Entry): Meaning {
     return {
         order,
         gloss,
         pos,
         romanized: entry.lang === 'en' ? romanize(gloss) : null,
-        target: lang && normalized ? { lang, normalized } : null,
+        target: lang && normalized && headword ? { lang, normalized, headword } : null,
     };
 }
 

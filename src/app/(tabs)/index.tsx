@@ -4,6 +4,7 @@ import { useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
+import { AdBanner } from '@/components/pro/AdBanner';
 import { SearchAnnouncement } from '@/components/search/SearchAnnouncement';
 import { SearchDirectionPills } from '@/components/search/SearchDirectionPills';
 import { SearchField } from '@/components/search/SearchField';
@@ -33,6 +34,7 @@ export default function SearchScreen(): ReactElement {
             </View>
             <SearchAnnouncement store={store} />
             <SearchResults store={store} onOpen={open} />
+            <AdBanner />
         </Page>
     );
 }

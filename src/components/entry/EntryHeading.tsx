@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SpeakerButton } from '@/components/speech/SpeakerButton';
 import { StarButton } from '@/components/study/StarButton';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
@@ -39,7 +40,8 @@ export function EntryHeading({ entry }: { entry: EntryDetail }): ReactElement {
                     {entry.pos ? <PartOfSpeechLabel pos={entry.pos} /> : null}
                 </View>
             </View>
-            <View className="flex-row rounded-full bg-panel px-1">
+            <View className="ml-auto flex-row rounded-full bg-panel px-1">
+                <SpeakerButton text={entry.headword} lang={entry.lang} />
                 <StarButton entry={entry} />
                 <IconButton icon="copy-outline" label={t('entry.copy')} onPress={() => void copy()} />
             </View>

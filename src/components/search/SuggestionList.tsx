@@ -25,7 +25,7 @@ export function SuggestionList({ store, answer, sections, onOpen }: SuggestionLi
     return (
         <View className="gap-3">
             {answer.status === 'no-match' && (
-                <AppText role="heading" aria-level={2} size="word" face="bold" className="ml-1">
+                <AppText role="heading" aria-level={2} size="word" face="bold" className="-mb-2 ml-1">
                     {t('search.noMatch')}
                 </AppText>
             )}

@@ -4,6 +4,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
+import { hasKannada } from '@/language/kannada-script';
 import { fontFor, type FontFace } from '@/styles/fonts';
 
 const SIZES = {
@@ -70,7 +71,7 @@ export function AppText({
     return (
         <Text
             {...props}
-            className={`${SIZES[size]} ${TONES[tone]} ${className}`}
+            className={`${SIZES[size]} ${TONES[tone]} ${hasKannada(ownText) ? 'lowered' : ''} ${className}`}
             style={[fontFor(ownText, face), style]}
         >
             {withArrows(children)}

@@ -18,7 +18,10 @@ interface ChoicesProps<Value> {
 }
 
 // Pills are equal while their labels fit, and wrap when large text makes them too wide.
-const SHAPES = { pill: 'grow basis-[4.5rem] rounded-field px-1', chip: 'rounded-full px-4' };
+const SHAPES = {
+    pill: { box: 'grow rounded-field px-1', text: 'min-w-17' },
+    chip: { box: 'rounded-full px-4', text: '' },
+};
 
 const LOOKS = {
     chosen: { colors: 'border-fill bg-fill', tone: 'onfill' },
@@ -49,9 +52,14 @@ function Choices<Value extends string | number>({
                         aria-label={option.spokenLabel ?? option.label}
                         disabled={option.disabled}
                         onPress={() => onChange(option.value)}
-                        className={`justify-center border py-1 ${SHAPES[shape]} ${colors} ${dimming}`}
+                        className={`max-w-full justify-center border py-1 ${SHAPES[shape].box} ${colors} ${dimming}`}
                     >
-                        <AppText size="small" face="bold" tone={tone} className="text-center">
+                        <AppText
+                            size="small"
+                            face="bold"
+                            tone={tone}
+                            className={`text-center ${SHAPES[shape].text}`}
+                        >
                             {option.label}
                         </AppText>
                     </Tappable>

@@ -12,7 +12,7 @@ import { IconButton } from './IconButton';
 
 // Android ignores `px-*` and `py-*` on an input, and iOS draws a single line too low if it has a line height.
 const INPUT = 'min-w-0 flex-1 pl-3 pr-3 text-ink web:outline-none';
-const ONE_LINE = 'min-h-12 pb-1.5 pt-1.5 text-[1.0625rem] web:leading-[1.6]';
+const ONE_LINE = 'min-h-12 pb-1.5 pt-1.5 text-[1.0625rem] web:text-ellipsis web:leading-[1.6]';
 const MANY_LINES = 'type-word self-stretch pb-3 pt-3';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
