@@ -2,14 +2,12 @@
 
 import { useCallback, useState } from 'react';
 
-import type { StudyFilter, StudyItem, WithEntry } from '@/models/study';
+import { PLAN_FIRST_PAGE, type StudyFilter, type StudyItem, type WithEntry } from '@/models/study';
 import type { SqlDatabase } from '@/storage/sql-database';
 import { canQuizPlan, readPlan } from '@/storage/study-plan';
 
 import type { FocusedRead } from './use-focused-read';
 import { usePlanRead } from './use-plan-read';
-
-export const FIRST_PAGE = 30;
 
 interface StudyPlan extends FocusedRead<{
     items: WithEntry<StudyItem>[];
@@ -21,7 +19,7 @@ interface StudyPlan extends FocusedRead<{
 }
 
 export function useStudyPlan(): StudyPlan {
-    const [{ filter, limit }, setView] = useState({ filter: 'all' as StudyFilter, limit: FIRST_PAGE });
+    const [{ filter, limit }, setView] = useState({ filter: 'all' as StudyFilter, limit: PLAN_FIRST_PAGE });
     const read = usePlanRead(
         useCallback(
             async (db: SqlDatabase) => ({
@@ -34,7 +32,7 @@ export function useStudyPlan(): StudyPlan {
     );
     return {
         ...read,
-        setFilter: (chosen) => setView({ filter: chosen, limit: FIRST_PAGE }),
+        setFilter: (chosen) => setView({ filter: chosen, limit: PLAN_FIRST_PAGE }),
         showMore: () => {
             // Each read starts from the top, so doubling keeps the total work linear.
             if (read.value?.items.length === limit) {

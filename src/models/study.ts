@@ -6,6 +6,9 @@ export const STUDY_STATUSES = ['new', 'learning', 'known'] as const;
 export type StudyStatus = (typeof STUDY_STATUSES)[number];
 export type StudyFilter = StudyStatus | 'all';
 
+/** How many words the plan reads when it opens. */
+export const PLAN_FIRST_PAGE = 30;
+
 /** A word as the user's records keep it: enough to show it after it has left the dictionary. */
 export interface SavedWord extends WordKey {
     headword: string;

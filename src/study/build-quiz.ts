@@ -1,19 +1,22 @@
 // Draws a quiz's words from the plan or the dictionary, and makes its questions.
 
-import type { Lang, PartOfSpeech } from '@/models/entry';
+import { COMMON_FREQUENCY, type Lang, LANGUAGES, type PartOfSpeech } from '@/models/entry';
 import { MIN_PLAN_WORDS, type Question, type QuizSetup } from '@/models/quiz';
-import { readCommonWords, readPlanEntryIds } from '@/storage/quiz-entries';
+import { type DrawableWord, readCommonWords, readPlanEntryIds, sampleWords } from '@/storage/quiz-entries';
 import type { SqlDatabase } from '@/storage/sql-database';
 
 import { type Card, readCards } from './cards';
 import { draw, type Random } from './draw';
 import { askAbout, dealCards } from './questions';
 
+type Part = PartOfSpeech | null;
+
 /** "The" and "of" have no one-word translation to ask for. */
-const ASKED_PARTS_OF_SPEECH: readonly (PartOfSpeech | null)[] = ['noun', 'verb', 'adjective', 'adverb'];
+const ASKED_PARTS: readonly Part[] = ['noun', 'verb', 'adjective', 'adverb'];
 const FREQUENCY_SKEW = 2;
-const POOL_PER_PART_OF_SPEECH = 30;
-const POOL_PER_CARD = 4;
+const SAMPLE_PLACES = 80;
+const PEERS_PER_PART = 10;
+const PEERS_PER_CARD = 4;
 
 /** A plan with too few words in the dictionary gives an All words quiz, and `source` then says so. */
 export async function buildQuiz(
@@ -24,34 +27,60 @@ export async function buildQuiz(
     const promptLang: Lang = direction === 'en_kn' ? 'en' : 'kn';
     const planIds = source === 'plan' ? await readPlanEntryIds(db) : [];
     const usesPlan = planIds.length >= MIN_PLAN_WORDS;
-    const cards = usesPlan
-        ? await readCards(db, draw(planIds, length, random))
-        : await drawCommonCards(db, promptLang, length, random);
+    const cards = dealCards(
+        usesPlan
+            ? await readCards(db, draw(planIds, length, random))
+            : await drawCommonCards(db, promptLang, length, random),
+        length,
+        random,
+    );
     const pool = await drawPool(db, cards, random);
     return {
         source: usesPlan ? 'plan' : 'all',
-        questions: dealCards(cards, length, random).map((card) => askAbout(card, promptLang, pool, random)),
+        questions: cards.map((card) => askAbout(card, promptLang, pool, random)),
     };
 }
 
 async function drawCommonCards(db: SqlDatabase, lang: Lang, count: number, random: Random): Promise<Card[]> {
-    const words = (await readCommonWords(db, lang)).filter(({ pos }) => ASKED_PARTS_OF_SPEECH.includes(pos));
-    const ids = draw(words, 2 * count, random, FREQUENCY_SKEW).map(({ id }) => id);
-    return (await readCards(db, ids)).filter(({ isLinked }) => isLinked).slice(0, count);
+    const words = (await readCommonWords(db, lang)).filter(({ pos }) => ASKED_PARTS.includes(pos));
+    const ids = draw(words, count + PEERS_PER_PART, random, FREQUENCY_SKEW).map(({ id }) => id);
+    // An explanation in place of a translation makes a poor question, hence the spare cards.
+    return (await readCards(db, ids)).filter(({ target }) => target).slice(0, count);
 }
 
-/** Common words to draw distractors from, in each card's language and part of speech. */
+/** Cards to take distractors from. Rare words get rare peers, whose meanings are as wordy as theirs. */
 async function drawPool(db: SqlDatabase, cards: Card[], random: Random): Promise<Card[]> {
     const ids: number[] = [];
-    for (const lang of new Set(cards.map(({ subject }) => subject.lang))) {
-        const words = await readCommonWords(db, lang);
-        const parts = cards.filter(({ subject }) => subject.lang === lang).map(({ pos }) => pos);
-        // Nouns fill in where a part of speech has too few words.
-        for (const part of new Set([...parts, 'noun'])) {
-            const size = POOL_PER_PART_OF_SPEECH + POOL_PER_CARD * parts.filter((pos) => pos === part).length;
-            const alike = words.filter(({ pos }) => pos === part);
-            ids.push(...draw(alike, size, random, FREQUENCY_SKEW).map(({ id }) => id));
+    for (const lang of LANGUAGES) {
+        const own = cards.filter(({ entry }) => entry.lang === lang);
+        if (own.length === 0) {
+            continue;
+        }
+        const common = own.filter(({ entry }) => entry.frequency >= COMMON_FREQUENCY);
+        const rare = own.filter(({ entry }) => entry.frequency < COMMON_FREQUENCY);
+        // Common words fill in where the sample lacks a part of speech, and nouns where they do too.
+        const parts: Part[] = [...own.map(({ pos }) => pos), 'noun'];
+        ids.push(...drawPeers(await readCommonWords(db, lang), parts, common, random));
+        if (rare.length > 0) {
+            const sample = await sampleWords(db, lang, Array.from({ length: SAMPLE_PLACES }, random));
+            ids.push(
+                ...drawPeers(
+                    sample,
+                    rare.map(({ pos }) => pos),
+                    rare,
+                    random,
+                ),
+            );
         }
     }
-    return readCards(db, ids);
+    return readCards(db, [...new Set(ids)]);
+}
+
+/** Some words of each of `parts`, and more for each card that is of that part. */
+function drawPeers(words: DrawableWord[], parts: Part[], cards: Card[], random: Random): number[] {
+    return [...new Set(parts)].flatMap((part) => {
+        const count = PEERS_PER_PART + PEERS_PER_CARD * cards.filter(({ pos }) => pos === part).length;
+        const alike = words.filter(({ pos }) => pos === part);
+        return draw(alike, count, random).map(({ id }) => id);
+    });
 }

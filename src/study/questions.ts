@@ -3,7 +3,7 @@
 import { type Lang, otherLanguage } from '@/models/entry';
 import { OPTION_COUNT, type Question } from '@/models/quiz';
 
-import type { Card } from './cards';
+import { areRelated, type Card } from './cards';
 import { type Random, shuffle } from './draw';
 
 const DISTRACTOR_COUNT = OPTION_COUNT - 1;
@@ -31,7 +31,7 @@ export function askAbout(card: Card, promptLang: Lang, pool: Card[], random: Ran
     const optionLang = otherLanguage(promptLang);
     const options = shuffle([card, ...chooseDistractors(card, optionLang, pool, random)], random);
     return {
-        subject: card.subject,
+        subject: card.sides[card.entry.lang],
         prompt: card.sides[promptLang],
         pos: card.pos,
         options: options.map(({ sides }) => sides[optionLang]),
@@ -52,7 +52,7 @@ function chooseDistractors(card: Card, lang: Lang, pool: Card[], random: Random)
             }
         }
     }
-    throw new Error(`The dictionary has too few words unrelated to "${card.subject.headword}".`);
+    throw new Error(`The dictionary has too few words unrelated to "${card.entry.headword}".`);
 }
 
 /**
@@ -64,8 +64,4 @@ function byLikeLength(card: Card, lang: Lang, candidates: Card[], random: Random
     const sorted = shuffle([card, ...candidates], random).sort((a, b) => lengthOf(a) - lengthOf(b));
     const start = Math.max(0, sorted.indexOf(card) - Math.floor(random() * (DISTRACTOR_COUNT + 1)));
     return [...sorted.slice(start), ...sorted.slice(0, start).reverse()];
-}
-
-function areRelated(a: Card, b: Card): boolean {
-    return [...a.related].some((name) => b.related.has(name));
 }
