@@ -15,13 +15,19 @@ import { type Figure, percent } from '../support/figures';
 const COMMONEST_FORMS = 5000;
 /** Numbers and runs of several words are not word forms. Names and stray letters are counted. */
 const WORD_FORM = /^[\p{L}\p{M}']+$/u;
+/** SUBTLEX cuts words at the apostrophe, so it counts don't as don and t. */
+const CONTRACTION_PIECE =
+    /^(s|t|m|d|re|ll|ve|don|ain|(is|are|was|were|does|did|has|had|have|[cw]ould|should)n)$/;
 
 /** These counts also rank the dictionary and chose its core list, so they are not held-out text. */
 export async function measure(): Promise<Figure[]> {
     const searcher = searcherFor(openBuiltDictionary());
+    const spoken = readSpokenEnglish().counts;
+    const wholeWords = new Map([...spoken].filter(([form]) => !CONTRACTION_PIECE.test(form)));
     const texts: [name: string, counts: Counts, target: number][] = [
         ['written English', await readSourceCounts('symspell-en/'), 0.97],
-        ['spoken English', readSpokenEnglish().counts, 0.97],
+        ['spoken English', spoken, 0.97],
+        ['spoken English, less pieces of contractions,', wholeWords, 0.97],
         ['Kannada', await readSourceCounts('leipzig-kn/'), 0.9],
     ];
     const figures: Figure[] = [];

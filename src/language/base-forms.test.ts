@@ -11,7 +11,7 @@ const WORDS: Partial<Record<PartOfSpeech, string>> = {
     noun: `study child grandchild policeman box knife crisis boy photo potato stomach corn bee ear r hi
         ಮನೆ ಮರ ಕಾಡು ಹುಡುಗ ಹುಡುಗಿ ಗುರು ಅಣ್ಣ ಮಗು ಮಗ ಬಸ್ ಬ್ಯಾಂಕ್ ಕೈ ಹೂ ಕಾರಣ ಸಿನಿಮಾ ಮ ಕಾಲು ಎತ್ತು ಕುರಿ`,
     verb: `go be do see study stop run hope hop play die argue travel begin occur open visit panic dream
-        understand make pleat
+        understand make pleat read render appeal
         ಹೋಗು ಮಾಡು ಬರು ಇರು ಆಗು ಕುಡಿ ಬರೆ ಕೊಡು ತಿನ್ನು ಕಲಿ ಬೀಳು ಬಳಸು ತೆಗೆ ಸಾಯು ಕಾಣು`,
     adjective: 'good big happy nice new beautiful ದೊಡ್ಡ ಸುಲಭ ಮರು',
     pronoun: 'he it ನಾನು ನಾವು ಅವನು ಅದು ಯಾರು',
@@ -43,7 +43,7 @@ function basesOf(form: string, extra: Record<string, KnownWord> = {}) {
 
 describe('an inflected word leads to its headword', () => {
     it.each([
-        ['go', 'went gone goes going'],
+        ['go', 'went gone goes going gonna'],
         ['be', "am is was were been being isn't"],
         ['do', "does did doing don't didn’t"],
         ['see', 'sees saw seeing'],
@@ -57,6 +57,8 @@ describe('an inflected word leads to its headword', () => {
         ['travel', 'travelled traveled'],
         ['begin', 'began beginning'],
         ['visit', 'visited visiting'],
+        ['read', 'reading'],
+        ['render', 'rendered'],
         ['panic', 'panicked'],
         ['dream', 'dreamed dreamt'],
         ['understand', 'understood'],
@@ -138,6 +140,12 @@ describe('a word that only looks inflected has no base form', () => {
         expect(basesOf('number', { number: word(90000, 'noun'), numb: word(900, 'adjective') })).toEqual([]);
     });
 
+    it('does not read a noun as a comparative', () => {
+        const custom = word(900, 'adjective');
+        expect(basesOf('customer', { custom, customer: word(900, 'noun') })).toEqual([]);
+        expect(basesOf('bigger', { bigger: word(100, 'adjective') })).toEqual(['big']);
+    });
+
     it('does not read a headword by a far-fetched rule', () => {
         expect(basesOf('ಬರ')).toEqual(['ಬರು']);
         expect(basesOf('ಬರ', { ಬರ: word(10, 'noun') })).toEqual([]);
@@ -147,7 +155,9 @@ describe('a word that only looks inflected has no base form', () => {
 describe('a misspelt ending is left to the near spellings', () => {
     it.each(
         `stoped runing studys studyed goed maked makeing argueing begining occured openned visitted
-        childs knifes boxs plaies gooder biger happyer beautifuler ಮನೆದಲ್ಲಿ ಮರಗೆ`.split(/\s+/),
+        appealling paniced potatos childs knifes boxs plaies gooder biger happyer beautifuler ಮನೆದಲ್ಲಿ ಮರಗೆ`.split(
+            /\s+/,
+        ),
     )('%s', (form) => {
         expect(basesOf(form)).toEqual([]);
     });
@@ -156,6 +166,10 @@ describe('a misspelt ending is left to the near spellings', () => {
 describe('ranking', () => {
     it('drops a rare word that happens to fit', () => {
         expect(basesOf('ಕಾಡಿನ', { ಕಾಡ್: word(1, 'noun') })).toEqual(['ಕಾಡು']);
+    });
+
+    it('reads better as good before well', () => {
+        expect(basesOf('better', { well: word(1500, 'adverb') })).toEqual(['good', 'well']);
     });
 
     it('puts a compound verb ahead of its commoner first part', () => {

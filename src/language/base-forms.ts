@@ -39,13 +39,12 @@ export function findBaseForms(lang: Lang, word: string, lookUp: LookUp): string[
     const scores = new Map<string, number>();
     const known = new Map<string, KnownWord | undefined>();
     const own = lookUp(word);
-    const readings = readPhrase(lang, word, own ? LEAST_ODDS_FOR_HEADWORD : LEAST_ODDS);
-    for (const reading of readings) {
-        const { base } = reading;
+    for (const { base, fits, odds } of readPhrase(lang, word, own)) {
         if (!known.has(base)) {
             known.set(base, lookUp(base));
         }
-        const score = scoreReading(reading, known.get(base));
+        const found = known.get(base);
+        const score = found ? (found.frequency + 1) * odds * fitOf(found, fits) : 0;
         if (score > (scores.get(base) ?? 0)) {
             scores.set(base, score);
         }
@@ -58,23 +57,20 @@ export function findBaseForms(lang: Lang, word: string, lookUp: LookUp): string[
     return ranked.filter(([, score]) => score >= least).map(([base]) => base);
 }
 
-function scoreReading({ fits, odds }: Reading, found: KnownWord | undefined): number {
-    if (!found) {
-        return 0;
+/** From 0 to 1: whether `word` has one of the parts of speech. */
+function fitOf(word: KnownWord, fits: readonly PartOfSpeech[]): number {
+    if (word.partsOfSpeech.length === 0) {
+        return UNKNOWN_PART_ODDS;
     }
-    const score = (found.frequency + 1) * odds;
-    if (found.partsOfSpeech.length === 0) {
-        return score * UNKNOWN_PART_ODDS;
-    }
-    return found.partsOfSpeech.some((part) => fits.includes(part)) ? score : 0;
+    return word.partsOfSpeech.some((part) => fits.includes(part)) ? 1 : 0;
 }
 
 /** A term takes its ending on the last word (ice creams), or in English on the first (gave up). */
-function readPhrase(lang: Lang, phrase: string, leastOdds: number): Reading[] {
+function readPhrase(lang: Lang, phrase: string, own: KnownWord | undefined): Reading[] {
     const words = phrase.split(' ');
     const places = lang === 'en' && words.length > 1 ? [words.length - 1, 0] : [words.length - 1];
     return places.flatMap((place) => {
-        const readings = readWord(lang, words[place], leastOdds);
+        const readings = readWord(lang, words[place], own);
         if (words.length === 1) {
             return readings;
         }
@@ -86,36 +82,43 @@ function readPhrase(lang: Lang, phrase: string, leastOdds: number): Reading[] {
 }
 
 /** Undoes endings from the outside in, along every chain of rules that fits. */
-function readWord(lang: Lang, word: string, leastOdds: number): Reading[] {
+function readWord(lang: Lang, word: string, own: KnownWord | undefined): Reading[] {
     const grammar = GRAMMARS[lang];
     const index = (indexes[lang] ??= indexRules(grammar));
+    const leastOdds = own ? LEAST_ODDS_FOR_HEADWORD : LEAST_ODDS;
     const whole = grammar.toLetters(word);
     const readings: Reading[] = [];
 
     function visit(letters: string, kind: string, odds: number): void {
         const fits = grammar.headwords[kind];
         if (fits && letters !== whole) {
-            readings.push({ base: grammar.fromLetters(letters), fits, odds });
+            const agrees = !own || !grammar.keepsPartOfSpeech?.includes(kind) || fitOf(own, fits) > 0;
+            readings.push({ base: grammar.fromLetters(letters), fits, odds: agrees ? odds : 0 });
         }
-        const byLetter = index.get(kind);
-        undo(byLetter?.get(letters.slice(-1)), letters, odds);
-        undo(byLetter?.get(''), letters, odds);
+        const byTail = index.get(kind);
+        for (let length = Math.min(2, letters.length); byTail && length >= 0; length--) {
+            const rules = byTail.get(letters.slice(letters.length - length));
+            if (rules) {
+                undo(rules, letters, odds);
+            }
+        }
     }
 
-    function undo(rules: Rule<string>[] | undefined, letters: string, odds: number): void {
-        rules?.forEach((rule) => {
-            if (!letters.endsWith(rule.ending) || odds * rule.odds < leastOdds) {
-                return;
+    function undo(rules: Rule<string>[], letters: string, odds: number): void {
+        for (const rule of rules) {
+            if (odds * rule.odds < leastOdds || !letters.endsWith(rule.ending)) {
+                continue;
             }
             const rest = letters.slice(0, letters.length - rule.ending.length);
-            if (!rule.after || rule.after.test(rest)) {
-                grammar.stemsOf(rest, rule).forEach((stem) => visit(stem, rule.stem, odds * rule.odds));
+            if (rule.after && !rule.after.test(rest)) {
+                continue;
             }
-        });
+            for (const stem of grammar.stemsOf(rest, rule)) {
+                visit(stem, rule.stem, odds * rule.odds);
+            }
+        }
     }
 
-    if (whole) {
-        visit(whole, 'word', 1);
-    }
+    visit(whole, 'word', 1);
     return readings;
 }

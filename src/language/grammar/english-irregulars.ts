@@ -37,7 +37,8 @@ export const MIXED_VERBS = list(`
 export const STRONG_NOUNS = list(`
     calf calves, child children, foot feet, goose geese, half halves, knife knives, leaf leaves,
     life lives, loaf loaves, louse lice, mouse mice, ox oxen, self selves, sheaf sheaves, shelf shelves,
-    thief thieves, tooth teeth, wife wives, wolf wolves, woman women`);
+    thief thieves, tooth teeth, wife wives, wolf wolves, woman women,
+    echo echoes, hero heroes, potato potatoes, tomato tomatoes, torpedo torpedoes, veto vetoes`);
 
 /** Nouns whose irregular plural no ending predicts. */
 export const MIXED_NOUNS = list(`
@@ -50,7 +51,8 @@ export const MIXED_NOUNS = list(`
     stimulus stimuli, stratum strata, syllabus syllabi, vertex vertices, wharf wharves`);
 
 export const COMPARISONS = list(`
-    good better best, well better best, bad worse worst, far farther farthest further furthest,
+    good better best, bad worse worst, far farther farthest further furthest,
     little less least, many more most, much more most, old elder eldest`);
 
-export const CONTRACTIONS = list(`can can't cannot, will won't, shall shan't, be ain't, let let's`);
+export const CONTRACTIONS = list(`can can't cannot, will won't, shall shan't, be ain't, let let's,
+    go gonna, want wanna, get gotta, give gimme, let lemme, know dunno`);

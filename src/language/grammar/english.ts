@@ -41,20 +41,25 @@ const LINES: RuleLine<Kind>[] = [
     ['word', changes(STRONG_NOUNS), 'noun', 1, /^$|.../],
     ['word', changes(MIXED_NOUNS), 'noun', 1, ALONE],
     ['word', changes([...COMPARISONS, ...CONTRACTIONS]), 'any', 1, ALONE],
+    ['word', 'better>well best>well', 'any', 0.1, ALONE], // behind good
     ['word', "'s 'll 'd 've 're 'm", 'any', 1, /[a-z]$/],
     ['word', "n't", 'any', 1, /^(do|have|need|must|might|could|would|should|ought|dare)$/],
     ['word', "n't", 'word', 1, /^(is|are|was|were|does|did|has|had)$/],
     ['word', "'s s'>s", 'word', 0.5, /[a-z]$/], // children's, boys'
 ];
 
+const ONSET = '([^aeiou]|[bcfgps]l|[bcdfgptw]r|s[ckmnptw]|[cstw]h|s[chpt]r|spl|thr|kn|[dt]w|s?qu)';
 /** Stems whose last syllable is stressed and short: they must double its consonant. */
 const MUST_DOUBLE = new RegExp(
-    '^(un|re|mis|out|over|under|up)?([^aeiou]*|s?qu)[aeiou][^aeiouwxy]$|' +
-        '(^o|ad|com|e|per|re|sub|trans)mit$|(con|de|in|pre|re|trans)fer$|' +
-        '(cur|begin|forget|forbid|regret|[aeiox]pel|[sm]pel|trol|quip|quit|excel|rebel|^deter|abhor|allot|embed|offset)$',
+    [
+        `^(un|re(?!vel)|mis|out|over|under|up|off)?${ONSET}[aeiou][^aeiouwxy]$`, // stop, upset
+        '(^o|ad|com|^e|per|sub|trans)mit$',
+        '(con|de|in|pre|trans)fer$',
+        '(cur|begin|forget|forbid|regret|[mosx]pel|trol|quip|quit|excel|^deter|abhor|allot|embed|annul|fulfil)$',
+    ].join('|'),
 );
-/** British spelling doubles these, and American does not: travelled, traveled. */
-const MAY_DOUBLE = /([aeiou]l|ship|[cn]ap|gram|mat|fit|put|cus|bias|[aeiou][bg]|s[lt][eio]p|trap)$/;
+/** Usage differs on these: travelled and traveled. */
+const MAY_DOUBLE = /([^aeo][aeiou]l|ship|[cn]ap|gram|mat|fit|put|cus|bias|[aeiou][bg]|s[lt][eio]p|trap)$/;
 const THREE_SYLLABLES = /^(?!un)([^aeiouy]*[aeiouy]+(?![aeiouy])){2}[^aeiouy]+([aiouy]|e.)/;
 
 const IRREGULAR = {
@@ -74,7 +79,8 @@ function stemsBeforeVowel(rest: string, ending: string): string[] {
     }
     const changesY = !isIng && /[^aeiou]y$/.test(rest);
     const dropsE = rest.endsWith('e') && !(isIng && /([eoy]e|singe|^age)$/.test(rest));
-    if (/[aeiouy]/.test(rest) && !changesY && !dropsE && !MUST_DOUBLE.test(rest)) {
+    const gainsK = rest.endsWith('ic');
+    if (/[aeiouy]/.test(rest) && !changesY && !dropsE && !gainsK && !MUST_DOUBLE.test(rest)) {
         stems.push(rest);
     }
     if (single.endsWith(rest.slice(-1)) && (MUST_DOUBLE.test(single) || MAY_DOUBLE.test(single))) {
@@ -109,6 +115,7 @@ export const ENGLISH: Grammar<Kind> = {
         verb: ['verb'],
         graded: ['adjective', 'adverb'],
     },
+    keepsPartOfSpeech: ['graded'],
     toLetters: (text) => text.replace(/’/g, "'"),
     fromLetters: (letters) => letters,
     stemsOf,

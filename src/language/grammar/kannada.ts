@@ -11,11 +11,13 @@ import type { Grammar, Rule } from './rules';
 const GLIDE = /([ಆಇಈಎಏಐ]ಯ|[ಅಆಉಊಋಓಔ]ವ)$/;
 /** ಕೈ, ಹೂ and ಬಸ್ are words, but a letter's name is never a stem, though Alar lists them all. */
 const LONG_ENOUGH = /^(...|.[ಈಊಐಓ])/;
+/** After more sounds than this, every stem is long enough. */
+const SHORT_STEM = 3;
 
 function stemsOf(rest: string, { ending, replacement, stem }: Rule<Kind>): string[] {
     const joinsByVowel = !replacement && ending >= 'ಅ' && ending < 'ಕ';
     const stems = joinsByVowel ? stemsBeforeVowel(rest, stem === 'noun') : [rest + replacement];
-    return stems.filter((candidate) => LONG_ENOUGH.test(candidate));
+    return rest.length > SHORT_STEM ? stems : stems.filter((candidate) => LONG_ENOUGH.test(candidate));
 }
 
 /** Before a vowel, a stem drops its ಉ (ಕಾಡು, ಕಾಡಿನ) or gains a glide (ಮನೆ, ಮನೆಯ). */

@@ -22,6 +22,8 @@ export interface Grammar<Kind extends string = string> {
     lines: readonly RuleLine<Kind>[];
     /** The kinds that a dictionary lists, with the parts of speech that each may have. */
     headwords: Partial<Record<Kind, readonly PartOfSpeech[]>>;
+    /** Kinds whose forms keep their part of speech: the noun butter is no comparative. */
+    keepsPartOfSpeech?: readonly Kind[];
     /** Turns written text into the letters that rules work on. */
     toLetters(text: string): string;
     fromLetters(letters: string): string;
@@ -29,19 +31,19 @@ export interface Grammar<Kind extends string = string> {
     stemsOf(rest: string, rule: Rule<Kind>): string[];
 }
 
-/** Rules by the kind of form, then by their ending's last letter, which is `''` for no ending. */
+/** Rules by the kind of form, then by their ending's last two letters, or all of a shorter one. */
 export type RuleIndex = Map<string, Map<string, Rule<string>[]>>;
 
 /** Spreads a grammar's lines into single rules, so that a word meets only those that could fit. */
 export function indexRules(grammar: Grammar): RuleIndex {
     const index: RuleIndex = new Map();
     for (const [form, endings, stem, odds, after] of grammar.lines) {
-        const byLetter = index.get(form) ?? new Map<string, Rule<string>[]>();
-        index.set(form, byLetter);
+        const byTail = index.get(form) ?? new Map<string, Rule<string>[]>();
+        index.set(form, byTail);
         for (const change of grammar.toLetters(endings).split(' ')) {
             const [ending, replacement = ''] = change.split('>');
-            const rules = byLetter.get(ending.slice(-1)) ?? [];
-            byLetter.set(ending.slice(-1), rules);
+            const rules = byTail.get(ending.slice(-2)) ?? [];
+            byTail.set(ending.slice(-2), rules);
             rules.push({ ending, replacement, stem, odds, after });
         }
     }
