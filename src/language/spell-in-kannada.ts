@@ -2,7 +2,7 @@
 // The search's table of spellings cannot serve: it leaves t, d, n, "ru" and "ha" for a dictionary to settle.
 
 import { ANUSVARA, isConsonant, VIRAMA, VISARGA, VOWEL_SIGNS } from './kannada-script';
-import { CONSONANT_KEYS } from './key-presses';
+import { KEY_PAGES } from './key-layout';
 import { romanize } from './romanize';
 
 /** Everyday spellings, and capitals for the letters that ISO 15919 marks with a dot or a bar. */
@@ -14,8 +14,10 @@ const EVERYDAY: Readonly<Record<string, string>> = {
     T: 'ಟ', Th: 'ಠ', D: 'ಡ', Dh: 'ಢ', N: 'ಣ', L: 'ಳ', S: 'ಷ', Sh: 'ಷ',
 };
 
+const CONSONANTS = [...KEY_PAGES.flat().join('')].filter(isConsonant);
+
 const LETTERS: Readonly<Record<string, string>> = {
-    ...Object.fromEntries(CONSONANT_KEYS.map((letter) => [romanize(letter + VIRAMA), letter])),
+    ...Object.fromEntries(CONSONANTS.map((letter) => [romanize(letter + VIRAMA), letter])),
     ...Object.fromEntries(
         [...Object.keys(VOWEL_SIGNS), ANUSVARA, VISARGA].map((letter) => [romanize(letter), letter]),
     ),

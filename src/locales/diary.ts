@@ -1,5 +1,73 @@
-// Interface text: diary.
+// Interface text: the diary and its keyboards. The Kannada is model-labelled.
 
-export const en = {};
+export const en = {
+    search: 'Search notes',
+    add: 'New note',
+    empty: 'No notes yet.',
+    writeFirst: 'Write a note',
+    noMatch: 'No note holds that text.',
+    note: 'Note',
+    title: 'Title',
+    body: 'Write your note',
+    share: 'Share',
+    copied: 'This browser has no share sheet, so the note was copied.',
+    delete: 'Delete note',
+    confirmDelete: 'Delete this note?',
+    deleteIsFinal: 'This cannot be undone.',
+    notListed: 'Your notes could not be loaded.',
+    notOpened: 'This note could not be opened.',
+    notSaved: 'Not saved yet. Free some space on this device, and the app will try again.',
+    notShared: 'The note could not be shared.',
+    notDeleted: 'The note could not be deleted.',
+    tooLong: {
+        title: 'That was not added. A title holds 120 characters.',
+        body: 'That was not added. A note holds 20,000 characters.',
+    },
+    keyboard: { label: 'Keyboard', phonetic: 'Phonetic', layout: 'Kannada layout' },
+    hint: { phonetic: 'Type in English letters: namaskara', layout: 'Words appear here as you type' },
+    needsInternet: 'Phonetic needs internet — switch to Kannada layout',
+    keys: {
+        backspace: 'Backspace',
+        newLine: 'New line',
+        space: 'Space',
+        turnPage: 'Switch between consonants, and vowels and numerals',
+        nonJoiner: 'Non-joiner: keep letters apart',
+        joiner: 'Joiner: keep ರ whole in a conjunct',
+    },
+};
 
-export const kn: typeof en = {};
+export const kn: typeof en = {
+    search: 'ಟಿಪ್ಪಣಿ ಹುಡುಕಿ',
+    add: 'ಹೊಸ ಟಿಪ್ಪಣಿ',
+    empty: 'ಇನ್ನೂ ಟಿಪ್ಪಣಿಗಳಿಲ್ಲ.',
+    writeFirst: 'ಟಿಪ್ಪಣಿ ಬರೆಯಿರಿ',
+    noMatch: 'ಈ ಪಠ್ಯ ಯಾವ ಟಿಪ್ಪಣಿಯಲ್ಲೂ ಇಲ್ಲ.',
+    note: 'ಟಿಪ್ಪಣಿ',
+    title: 'ಶೀರ್ಷಿಕೆ',
+    body: 'ಇಲ್ಲಿ ಬರೆಯಿರಿ',
+    share: 'ಹಂಚಿಕೊಳ್ಳಿ',
+    copied: 'ಈ ಬ್ರೌಸರ್‌ನಲ್ಲಿ ಹಂಚುವ ಸೌಲಭ್ಯವಿಲ್ಲ, ಹಾಗಾಗಿ ಟಿಪ್ಪಣಿಯನ್ನು ನಕಲಿಸಲಾಗಿದೆ.',
+    delete: 'ಟಿಪ್ಪಣಿ ಅಳಿಸಿ',
+    confirmDelete: 'ಈ ಟಿಪ್ಪಣಿಯನ್ನು ಅಳಿಸಬೇಕೇ?',
+    deleteIsFinal: 'ಇದನ್ನು ಮರಳಿ ಪಡೆಯಲು ಆಗುವುದಿಲ್ಲ.',
+    notListed: 'ನಿಮ್ಮ ಟಿಪ್ಪಣಿಗಳನ್ನು ತೋರಿಸಲು ಆಗಲಿಲ್ಲ.',
+    notOpened: 'ಈ ಟಿಪ್ಪಣಿಯನ್ನು ತೆರೆಯಲು ಆಗಲಿಲ್ಲ.',
+    notSaved: 'ಇನ್ನೂ ಉಳಿಸಿಲ್ಲ. ಸಾಧನದಲ್ಲಿ ಜಾಗ ಮಾಡಿ, ಮತ್ತೆ ಪ್ರಯತ್ನಿಸಲಾಗುತ್ತದೆ.',
+    notShared: 'ಟಿಪ್ಪಣಿಯನ್ನು ಹಂಚಲು ಆಗಲಿಲ್ಲ.',
+    notDeleted: 'ಟಿಪ್ಪಣಿಯನ್ನು ಅಳಿಸಲು ಆಗಲಿಲ್ಲ.',
+    tooLong: {
+        title: 'ಸೇರಿಸಲಿಲ್ಲ. ಶೀರ್ಷಿಕೆಯ ಮಿತಿ 120 ಅಕ್ಷರಗಳು.',
+        body: 'ಸೇರಿಸಲಿಲ್ಲ. ಟಿಪ್ಪಣಿಯ ಮಿತಿ 20,000 ಅಕ್ಷರಗಳು.',
+    },
+    keyboard: { label: 'ಕೀಲಿಮಣೆ', phonetic: 'ಫೊನೆಟಿಕ್', layout: 'ಕನ್ನಡ ಕೀಲಿಮಣೆ' },
+    hint: { phonetic: 'ಇಂಗ್ಲಿಷ್ ಅಕ್ಷರಗಳಲ್ಲಿ ಬರೆಯಿರಿ: namaskara', layout: 'ಬರೆದಂತೆ ಪದಗಳು ಇಲ್ಲಿ ಕಾಣುತ್ತವೆ' },
+    needsInternet: 'ಫೊನೆಟಿಕ್‌ಗೆ ಇಂಟರ್ನೆಟ್ ಬೇಕು — ಕನ್ನಡ ಕೀಲಿಮಣೆಗೆ ಬದಲಿಸಿ',
+    keys: {
+        backspace: 'ಹಿಂದಿನ ಅಕ್ಷರ ಅಳಿಸಿ',
+        newLine: 'ಹೊಸ ಸಾಲು',
+        space: 'ಖಾಲಿ ಜಾಗ',
+        turnPage: 'ವ್ಯಂಜನಗಳು ಮತ್ತು ಸ್ವರ, ಅಂಕಿಗಳ ನಡುವೆ ಬದಲಿಸಿ',
+        nonJoiner: 'ಅಕ್ಷರಗಳನ್ನು ಬೇರೆಯಾಗಿಡಿ',
+        joiner: 'ಒತ್ತಕ್ಷರದಲ್ಲಿ ರ ಉಳಿಸಿ',
+    },
+};
