@@ -12,6 +12,7 @@ export const KANNADA_SLIPS: SlipModel = {
     extra: 8.5,
     swapped: 6,
     firstLetter: 0.5,
+    frequencyWeight: 0.6,
     slips: [
         // Aspiration, which everyday speech drops: ವಿರುದ್ದ, and ಸಂಭಂದ where it moved.
         ...slipsCosting(3, 'ಕ=ಖ ಗ=ಘ ಚ=ಛ ಜ=ಝ ಟ=ಠ ಡ=ಢ ತ=ಥ ದ=ಧ ಪ=ಫ ಬ=ಭ'),

@@ -13,38 +13,50 @@ export interface LatinSpelling {
     needsVowel: boolean;
 }
 
-/** `spelling:cost`, where no cost means 0 and `-` is no letter. */
+/**
+ * `spelling:cost`, where no cost means 0, `-` is no letter and `_` a space. The dearer spellings are
+ * mostly English ones, which people keep for loans: ನರ್ಸರಿ as "nursery".
+ */
 // prettier-ignore
 const CONSONANTS: Readonly<Record<string, string>> = {
-    ಕ: 'k c:2.5 kh:3 q:3 ck:3 g:6', ಖ: 'kh k:1.5', ಗ: 'g gh:3 k:6', ಘ: 'gh g:1.5', ಙ: 'n:1 ng:1',
-    ಚ: 'ch c:1', ಛ: 'ch:0.5 chh c:2', ಜ: 'j z:2.5 jh:3.5 g:4', ಝ: 'jh j:1.5 z:1.5', ಞ: 'n ny:1 gn:2 y:2',
-    ಟ: 't th:3.5', ಠ: 'th t:1', ಡ: 'd dh:3.5', ಢ: 'dh d:1', ಣ: 'n',
-    ತ: 't:0.4 th:0.7', ಥ: 'th t:1.7', ದ: 'd dh:1.7', ಧ: 'dh d:1.5', ನ: 'n',
+    ಕ: 'k c:2.5 kh:3 q:3 ck:2.5 ch:4 cq:4 g:6', ಖ: 'kh k:1.5', ಗ: 'g gh:3 k:6', ಘ: 'gh g:1.5', ಙ: 'n:1 ng:1',
+    ಚ: 'ch c:1.5 chh:2.5 t:6', ಛ: 'ch:0.5 chh c:2', ಜ: 'j z:2 jh:3.5 g:3 s:4 dg:3', ಝ: 'jh j:1.5 z:1.5',
+    ಞ: 'n ny:1 gn:2 y:2',
+    ಟ: 't th:3', ಠ: 'th t:1', ಡ: 'd dh:3.5', ಢ: 'dh d:1', ಣ: 'n nh:4',
+    ತ: 't:0.3 th:0.6', ಥ: 'th t:2', ದ: 'd dh:2.2 th:5', ಧ: 'dh d:1.3', ನ: 'n',
     ಪ: 'p ph:3.5 f:4', ಫ: 'ph f p:2', ಬ: 'b bh:3 v:6', ಭ: 'bh b:1.5', ಮ: 'm',
-    ಯ: 'y', ರ: 'r', ಱ: 'r:3', ಲ: 'l', ವ: 'v w:0.7 b:6',
-    ಶ: 'sh s:1.5', ಷ: 'sh s:1.7', ಸ: 's sh:3 c:4 z:4', ಹ: 'h', ಳ: 'l lh:3', ೞ: 'l:3 zh',
-    ಕ್ಷ: 'x:1', ಕ್ಸ: 'x', ಜ್ಞ: 'gn:0.5 gny:1 gy:1.5 dny:2', ಜ಼: 'z j:1', ಫ಼: 'f ph:1',
+    ಯ: 'y', ರ: 'r', ಱ: 'r:3', ಲ: 'l', ವ: 'v w:0.7 b:6 u:4 wh:3',
+    ಶ: 'sh s:0.9 ti:3 si:4 ch:5', ಷ: 'sh s:1.5 ti:3 si:4 ch:5', ಸ: 's sh:3 c:3 z:4', ಹ: 'h', ಳ: 'l lh:3',
+    ೞ: 'l:3 zh', ಚ್ಚ: 'chh:1', ಹ್ನ: 'nh:1',
+    ಕ್ಷ: 'x:1', ಕ್ಸ: 'x', ಜ್ಞ: 'gn:0.5 gny:1 gy:1.5 dny:2 jgn:1', ಜ಼: 'z j:1', ಫ಼: 'f ph:1',
 };
 
 // prettier-ignore
 const VOWELS: Readonly<Record<string, string>> = {
-    ಅ: 'a aa:3.5 u:5 e:5 o:6', ಆ: 'aa a:0.7 o:4.5',
-    ಇ: 'i e:3.5 ee:3 y:3', ಈ: 'ee ii i:1 e:3 ea:3',
-    ಉ: 'u oo:3 o:4.5', ಊ: 'oo uu u:0.8 ou:3 o:3.5',
-    ಋ: 'ru ri:0.7 r:1.5 ṛ', ಎ: 'e a:4.5 ee:4 i:5 ae:3', ಏ: 'e:0.3 ee:1.5 ae:1.5 ay:3 ey:3 ea:3 a:4.5',
-    ಐ: 'ai ay:1.5 ei:2 y:2.5 i:3 ey:3', ಒ: 'o oo:4', ಓ: 'o:0.3 oo:1.5 oa:3 ou:4', ಔ: 'au ou ow:1 av:2.5 o:4',
+    ಅ: 'a aa:3 u:3.5 e:3.5 o:3.5 i:5 ou:5 ai:5', ಆ: 'aa a:0.4 o:2.5 au:3 aw:3 oo:5',
+    ಇ: 'i e:3 ee:3 ii:3 y:2.5 ie:4 ey:4', ಈ: 'ee ii:1 i:0.3 e:2.5 ea:2.5 ie:3 y:4',
+    ಉ: 'u oo:3 uu:3 o:4.5', ಊ: 'oo uu:1 u:0.3 ou:3 o:3.5 ew:4',
+    ಋ: 'ru ri:0.7 r:1.5 ra:1 ṛ', ಎ: 'e a:4.5 ee:3 i:5 ae:2.5 ea:4',
+    ಏ: 'e:0.3 ee:1.1 ae:1.5 ay:3 ey:3 ea:3 a:3 ai:3', ಐ: 'ai ay:1.5 ei:2 y:2.5 i:2 ey:3 igh:2 aai:2',
+    ಒ: 'o oo:3', ಓ: 'o:0.3 oo:1 oa:2.5 ou:4 ow:3', ಔ: 'au ou ow:1 av:2.5 ov:3 o:4',
 };
 
 /** What can only begin a syllable, or stand between two. */
 // prettier-ignore
 const OTHERS: Readonly<Record<string, string>> = {
-    'ಂ': 'n m ṃ ṅ ñ ṇ -:6', 'ಃ': 'h ha:1 -:1.5', ' ': '_ -:1.5', '': '_:2',
+    'ಂ': 'n m ṃ ṅ ñ ṇ -:6', 'ಃ': 'h ha:1 -:1.5', ' ': '_ -:1.5', '': '_:2', ಆ್ಯ: 'a:1.5 āya',
     ಎ: 'ye:1 ya:3', ಏ: 'ye:1 yee:2', ಇ: 'yi:2', ಒ: 'vo:2 wo:2', ಓ: 'vo:2 wo:2', ಉ: 'vu:3 wu:3',
+    ಯು: 'u:3', ಯೂ: 'u:3', ಯ: 'a:3 o:5 u:5', ಯಾ: 'a:3 aa:3', ಯೋ: 'o:3', ಯಿ: 'i:2', ಯ್: 'i:2',
 };
 
-/** After a consonant: no vowel at all, or one that was left unwritten, as in "bengalur". */
-const UNWRITTEN_VOWELS: Readonly<Record<string, string>> = { [VIRAMA]: '- u:4 a:5', '': '-:4', 'ು': '-:4.5' };
+/** What can only follow a consonant: no vowel, an unwritten one ("bengalur"), or English's a and u. */
+// prettier-ignore
+const AFTER_CONSONANT: Readonly<Record<string, string>> = {
+    [VIRAMA]: '- e:2.5 u:3.5 a:4.5', '': '-:4', 'ು': '-:4.5', '್ಯಾ': 'a:2 aa:2.5 ae:2.5', '್ಯೂ': 'u:3 ew:3', '್ಯು': 'u:3',
+};
 
+/** Any vowel may be typed for any other. */
+const STRAY_VOWEL_COST = 7;
 const SINGLE_FOR_DOUBLE = 2.5;
 const DOUBLE_FOR_SINGLE = 3;
 
@@ -79,7 +91,12 @@ function withDoubling(spelling: LatinSpelling): LatinSpelling[] {
     ];
 }
 
-const vowels = parse(withIso(VOWELS), false);
+const vowels = [
+    ...parse(withIso(VOWELS), false),
+    ...[...'aeiou'].flatMap((latin) =>
+        Object.keys(VOWELS).map((kannada) => ({ latin, kannada, cost: STRAY_VOWEL_COST, needsVowel: false })),
+    ),
+];
 
 /** What may come where no consonant is waiting for its vowel. */
 export const OPENING_SPELLINGS: LatinSpelling[] = [
@@ -91,5 +108,5 @@ export const OPENING_SPELLINGS: LatinSpelling[] = [
 /** What may follow a consonant. */
 export const CLOSING_SPELLINGS: LatinSpelling[] = [
     ...vowels.map((vowel) => ({ ...vowel, kannada: VOWEL_SIGNS[vowel.kannada] })),
-    ...parse(UNWRITTEN_VOWELS, false),
+    ...parse(AFTER_CONSONANT, false),
 ];

@@ -13,6 +13,8 @@ export interface SlipModel {
     swapped: number;
     /** Added to those at the first letter, which people rarely get wrong. */
     firstLetter: number;
+    /** How much the logarithm of a word's frequency counts against the cost of a slip. */
+    frequencyWeight: number;
 }
 
 /** Gives up with `Infinity` once the cost is sure to pass `budget`. */
@@ -42,62 +44,69 @@ function pairKey(meantCode: number, typedCode: number): number {
 
 /** Indexes a model's slips by their first letters, and returns its cost function. */
 export function compileSlips(model: SlipModel): SlipCost {
+    const cheapest = Math.min(model.missing, model.extra, ...model.slips.map(([, , cost]) => cost));
     const slipsByStart = new Map<number, Slip[]>();
     for (const slip of model.slips) {
         const start = pairKey(slip[0].charCodeAt(0), slip[1].charCodeAt(0));
         slipsByStart.set(start, [...(slipsByStart.get(start) ?? []), slip]);
     }
 
+    // One comparison's texts and table of costs. They are shared, since allocating took longer than filling.
+    let meant = '';
+    let typed = '';
+    let width = 0;
+    const costs: number[] = [];
+
+    function reach(cell: number, cost: number): void {
+        if (cost < costs[cell]) {
+            costs[cell] = cost;
+        }
+    }
+
+    function trySlips(slips: Slip[] | undefined, m: number, t: number, soFar: number): void {
+        for (let i = 0; slips && i < slips.length; i++) {
+            const slip = slips[i];
+            if (typed.startsWith(slip[1], t) && meant.startsWith(slip[0], m)) {
+                reach((m + slip[0].length) * width + t + slip[1].length, soFar + slip[2]);
+            }
+        }
+    }
+
+    /** Every step from having read `m` characters of the word and `t` of the text. */
+    function stepFrom(m: number, t: number): void {
+        const cell = m * width + t;
+        const meantCode = meant.charCodeAt(m);
+        const typedCode = typed.charCodeAt(t);
+        const soFar = costs[cell] + (m === 1 && t === 1 && meant[0] === '^' ? model.firstLetter : 0);
+        const isSame = meantCode === typedCode;
+        reach(cell + width + 1, isSame ? costs[cell] : soFar + model.wrong);
+        trySlips(slipsByStart.get(pairKey(meantCode, typedCode)), m, t, isSame ? costs[cell] : soFar);
+        if (m === 0 || t === 0) {
+            return;
+        }
+        if (meantCode === typed.charCodeAt(t + 1) && typedCode === meant.charCodeAt(m + 1)) {
+            reach(cell + 2 * width + 2, soFar + model.swapped);
+        }
+        reach(cell + width, soFar + model.missing);
+        reach(cell + 1, soFar + model.extra);
+        trySlips(slipsByStart.get(pairKey(meantCode, 0)), m, t, soFar);
+        trySlips(slipsByStart.get(pairKey(0, typedCode)), m, t, soFar);
+    }
+
     return (meantWord, typedWord, budget = Infinity) => {
-        const [meant, typed] = differingParts(`^${meantWord}$`, `^${typedWord}$`);
-        const firstLetterAt = meant.startsWith('^') ? 1 : -1;
-        const width = typed.length + 1;
-        const costs = new Float64Array((meant.length + 1) * width).fill(Infinity);
-        costs[0] = 0;
-
-        function reach(cell: number, cost: number): void {
-            if (cost < costs[cell]) {
-                costs[cell] = cost;
-            }
-        }
-
-        function trySlips(slips: Slip[] | undefined, m: number, t: number, soFar: number): void {
-            for (let i = 0; slips && i < slips.length; i++) {
-                const slip = slips[i];
-                if (meant.startsWith(slip[0], m) && typed.startsWith(slip[1], t)) {
-                    reach((m + slip[0].length) * width + t + slip[1].length, soFar + slip[2]);
-                }
-            }
-        }
-
+        [meant, typed] = differingParts(`^${meantWord}$`, `^${typedWord}$`, CONTEXT);
+        width = typed.length + 1;
+        costs.length = (meant.length + 1) * width;
+        costs.fill(Infinity)[0] = 0;
         // Both texts end with the same character, so no cell of the last row or column leads anywhere.
         for (let m = 0; m < meant.length; m++) {
-            const meantCode = meant.charCodeAt(m);
             const last = Math.min(typed.length - 1, m + MAX_DRIFT);
             for (let t = Math.max(0, m - MAX_DRIFT); t <= last; t++) {
-                const cell = m * width + t;
-                if (!(costs[cell] < budget)) {
-                    continue;
+                // Texts that are out of step with their ends need one more slip at least.
+                const toCome = meant.length - m === typed.length - t ? 0 : cheapest;
+                if (costs[m * width + t] + toCome < budget) {
+                    stepFrom(m, t);
                 }
-                const typedCode = typed.charCodeAt(t);
-                const soFar = costs[cell] + (m === firstLetterAt && t === m ? model.firstLetter : 0);
-                if (meantCode === typedCode) {
-                    reach(cell + width + 1, costs[cell]);
-                    trySlips(slipsByStart.get(pairKey(meantCode, typedCode)), m, t, costs[cell]);
-                } else {
-                    reach(cell + width + 1, soFar + model.wrong);
-                    trySlips(slipsByStart.get(pairKey(meantCode, typedCode)), m, t, soFar);
-                    if (meantCode === typed.charCodeAt(t + 1) && typedCode === meant.charCodeAt(m + 1)) {
-                        reach(cell + 2 * width + 2, soFar + model.swapped);
-                    }
-                }
-                if (m === 0 || t === 0) {
-                    continue;
-                }
-                reach(cell + width, soFar + model.missing);
-                reach(cell + 1, soFar + model.extra);
-                trySlips(slipsByStart.get(pairKey(meantCode, 0)), m, t, soFar);
-                trySlips(slipsByStart.get(pairKey(0, typedCode)), m, t, soFar);
             }
         }
         const total = costs[costs.length - 1];
@@ -105,8 +114,8 @@ export function compileSlips(model: SlipModel): SlipCost {
     };
 }
 
-/** Both texts without what they share at either end, but for the context that a slip may need. */
-function differingParts(meant: string, typed: string): [string, string] {
+/** Both texts without what they share at either end, but for `context` characters on each side. */
+export function differingParts(meant: string, typed: string, context: number): [string, string] {
     const shorter = Math.min(meant.length, typed.length);
     let head = 0;
     while (head < shorter && meant[head] === typed[head]) {
@@ -116,7 +125,7 @@ function differingParts(meant: string, typed: string): [string, string] {
     while (head + tail < shorter && meant[meant.length - 1 - tail] === typed[typed.length - 1 - tail]) {
         tail++;
     }
-    const start = Math.max(0, head - CONTEXT);
-    const cut = Math.max(0, tail - CONTEXT);
+    const start = Math.max(0, head - context);
+    const cut = Math.max(0, tail - context);
     return [meant.slice(start, meant.length - cut), typed.slice(start, typed.length - cut)];
 }

@@ -2,7 +2,10 @@
 
 import type { Trie } from '@/models/word-index';
 
-import { LEAF, nodeAfter } from './trie';
+import * as tries from './trie';
+
+// Local names, for speed: see within-distance.ts.
+const { LEAF, nodeAfter } = tries;
 
 export interface Stem {
     node: number;
@@ -22,8 +25,11 @@ interface Run {
 /** Appends the ranks of the best words below `stems` to `found`, without repeats, until it has `limit`. */
 export function addCompletions(trie: Trie, stems: Stem[], found: number[], limit: number): void {
     const { labels, values } = trie;
-    // Worst first. It never holds more than about a hundred runs, where a sorted array beats a heap.
+    // Best first, from `head` on. Most new runs belong near the end, so a sorted array beats a heap.
     const queue: Run[] = [];
+    let head = 0;
+    // No more runs than this are ever taken, since a word can come up once under each stem.
+    const lastPlace = limit * stems.length - 1;
 
     function enqueue(start: number, end: number, handicap: number): void {
         let leaf = start;
@@ -32,7 +38,10 @@ export function addCompletions(trie: Trie, stems: Stem[], found: number[], limit
         }
         const priority = (values[leaf] + 1) * handicap;
         let place = queue.length;
-        for (; place > 0 && queue[place - 1].priority < priority; place--) {
+        if (place > lastPlace && queue[--place].priority <= priority) {
+            return;
+        }
+        for (; place > head && queue[place - 1].priority > priority; place--) {
             queue[place] = queue[place - 1];
         }
         queue[place] = { start, end, leaf, handicap, priority };
@@ -41,11 +50,8 @@ export function addCompletions(trie: Trie, stems: Stem[], found: number[], limit
     for (const { node, handicap } of stems) {
         enqueue(node, nodeAfter(trie, node), handicap);
     }
-    while (found.length < limit) {
-        const run = queue.pop();
-        if (!run) {
-            return;
-        }
+    while (found.length < limit && head < queue.length) {
+        const run = queue[head++];
         if (!found.includes(values[run.leaf])) {
             found.push(values[run.leaf]);
         }

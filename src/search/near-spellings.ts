@@ -2,75 +2,83 @@
 
 import { ENGLISH_SLIPS } from '@/language/english-slips';
 import { KANNADA_SLIPS } from '@/language/kannada-slips';
-import { compileSlips } from '@/language/slips';
+import { compileSlips, type SlipCost } from '@/language/slips';
 import { type Lang, VULGAR_FREQUENCY } from '@/models/entry';
 import type { WordIndex } from '@/models/word-index';
 
-import { findWithinDistance, keyOf, type Neighbour } from './within-distance';
+import { leastEditCosts } from './edit-costs';
+import { walkWithinDistance } from './within-distance';
 
 export const MAX_NEAR = 5;
 const MAX_DID_YOU_MEAN = 3;
 const DID_YOU_MEAN_FROM_LENGTH = 4;
 const FAR_COMMONER = 15;
-
-/** How much a word's frequency counts against the cost of the slip. */
-const FREQUENCY_WEIGHT = 0.6;
 /** A vulgar word is never the guess while another is left. */
 const VULGAR_COST = 50;
-/** The least that a word so many edits away can cost in slips. */
-const CHEAPEST_SLIPS = [0, 2, 3];
 
-const SLIP_COSTS = { en: compileSlips(ENGLISH_SLIPS), kn: compileSlips(KANNADA_SLIPS) };
+const MODELS = { en: ENGLISH_SLIPS, kn: KANNADA_SLIPS };
+const HAS_LETTER = { en: /[a-z]/, kn: /[\u0C85-\u0CB9]/ };
+/** Filled on first use, to keep the work out of launch. */
+const compiled: Partial<Record<Lang, { costOf: SlipCost; editCosts: Float32Array }>> = {};
+
+interface Wanted {
+    maxEdits: 1 | 2;
+    limit: number;
+    minFrequency: number;
+}
 
 /** The ranks of the likeliest words within two edits of `key`. */
 export function findNearSpellings(index: WordIndex, lang: Lang, key: string): number[] {
-    return likeliest(index, lang, key, findWithinDistance(index, key, 2), MAX_NEAR);
+    // Every word of two letters is two edits from an emoji, but none is its spelling.
+    if (!HAS_LETTER[lang].test(key)) {
+        return [];
+    }
+    return likeliest(index, lang, key, { maxEdits: 2, limit: MAX_NEAR, minFrequency: 0 });
 }
 
-/** Words one edit from `key` that are far commoner than all its `matches`: reson begins resonance, but means reason. */
+/** Words one edit from `key` that are far commoner than all its `matches`: reson means reason, not resonance. */
 export function findDidYouMean(index: WordIndex, lang: Lang, key: string, matches: number[]): number[] {
     if (key.length < DID_YOU_MEAN_FROM_LENGTH) {
         return [];
     }
-    const threshold = FAR_COMMONER * Math.max(1, index.frequencies[Math.min(...matches)]);
-    if (threshold > index.frequencies[0]) {
-        return [];
-    }
-    const commoner = findWithinDistance(index, key, 1).filter(
-        ({ rank }) => index.frequencies[rank] >= threshold,
-    );
-    return likeliest(index, lang, key, commoner, MAX_DID_YOU_MEAN);
+    const minFrequency = FAR_COMMONER * Math.max(1, index.frequencies[Math.min(...matches)]);
+    return likeliest(index, lang, key, { maxEdits: 1, limit: MAX_DID_YOU_MEAN, minFrequency });
 }
 
-function likeliest(
-    index: WordIndex,
-    lang: Lang,
-    key: string,
-    candidates: Neighbour[],
-    limit: number,
-): number[] {
-    const hopefuls = candidates
-        .map((neighbour) => {
-            const rarity = rarityOf(index.frequencies[neighbour.rank]);
-            return { neighbour, rarity, atBest: rarity + CHEAPEST_SLIPS[neighbour.distance] };
-        })
-        .sort((a, b) => a.atBest - b.atBest);
-
+function likeliest(index: WordIndex, lang: Lang, key: string, wanted: Wanted): number[] {
+    const { maxEdits, limit, minFrequency } = wanted;
+    const { frequencies } = index;
+    const model = MODELS[lang];
+    const { frequencyWeight } = model;
+    const { costOf, editCosts } = (compiled[lang] ??= {
+        costOf: compileSlips(model),
+        editCosts: leastEditCosts(model),
+    });
     const best: { rank: number; cost: number }[] = [];
-    for (const { neighbour, rarity, atBest } of hopefuls) {
-        const toBeat = best[limit - 1]?.cost ?? Infinity;
-        if (atBest >= toBeat) {
-            break;
+    let toBeat = Infinity;
+
+    function rarityOf(frequency: number): number {
+        return frequency === VULGAR_FREQUENCY ? VULGAR_COST : -frequencyWeight * Math.log(frequency);
+    }
+
+    function budgetFor(rank: number): number {
+        const frequency = frequencies[rank];
+        if (frequency < minFrequency) {
+            return -Infinity;
         }
-        const cost = rarity + SLIP_COSTS[lang](keyOf(index, neighbour), key, toBeat - rarity);
+        return toBeat === Infinity ? Infinity : toBeat - rarityOf(frequency);
+    }
+
+    function visit(rank: number, word: string): void {
+        const cost = costOf(word, key, budgetFor(rank)) + rarityOf(frequencies[rank]);
         if (cost < toBeat) {
-            best.push({ rank: neighbour.rank, cost });
+            best.push({ rank, cost });
             best.sort((a, b) => a.cost - b.cost || a.rank - b.rank);
+            best.splice(limit);
+            toBeat = best[limit - 1]?.cost ?? Infinity;
         }
     }
-    return best.slice(0, limit).map(({ rank }) => rank);
-}
 
-function rarityOf(frequency: number): number {
-    return frequency === VULGAR_FREQUENCY ? VULGAR_COST : -FREQUENCY_WEIGHT * Math.log(frequency);
+    walkWithinDistance(index, key, maxEdits, { editCosts, budgetFor, visit });
+    return best.map(({ rank }) => rank);
 }

@@ -6,11 +6,11 @@ import fc from 'fast-check';
 import { ENGLISH_SLIPS } from '@/language/english-slips';
 import { compileSlips } from '@/language/slips';
 
+import { allWithinDistance } from '../../scripts/support/all-within-distance';
 import { openNodeDatabase } from '../../scripts/support/node-database';
 import { fillDictionary } from '../../scripts/dictionary/write-dictionary';
 import { buildWordIndex } from './build-word-index';
 import { searcherFor } from './searcher';
-import { findWithinDistance, keyOf } from './within-distance';
 
 const ALPHABETS = [
     ['en', [...'abcd']],
@@ -75,10 +75,8 @@ describe.each(ALPHABETS)('in %s', (lang, letters) => {
                     const expected = headwords
                         .map((headword) => [headword, damerauLevenshtein(typo, headword).steps])
                         .filter(([, distance]) => distance <= maxEdits);
-                    const found = findWithinDistance(index, typo, maxEdits);
-                    expect(found.map((word) => [keyOf(index, word), word.distance]).sort()).toEqual(
-                        expected.sort(),
-                    );
+                    const found = allWithinDistance(index, typo, maxEdits);
+                    expect(found.map((word) => [word.key, word.distance]).sort()).toEqual(expected.sort());
                 }
             }),
             { seed: 5, numRuns: 60 },
@@ -108,9 +106,7 @@ describe.each(ALPHABETS)('in %s', (lang, letters) => {
 
 test('a long term is found with a slip at each end', () => {
     const index = indexOf(['intergovernmental panel on climate']);
-    expect(findWithinDistance(index, 'nitergovernmental panel on climat', 2)).toMatchObject([
-        { distance: 2 },
-    ]);
+    expect(allWithinDistance(index, 'nitergovernmental panel on climat', 2)).toMatchObject([{ distance: 2 }]);
 });
 
 test('a budget only ever cuts a slip cost off, and never changes it', () => {

@@ -9,12 +9,10 @@ import { NO_NODE, nodeAt, ROOT, wordsAt } from './trie';
 export const MAX_MATCHES = 15;
 
 export interface PrefixMatches {
-    /** The word typed in full, then the rest by frequency and alphabetically. */
+    /** The word typed in full, the rest by frequency and alphabetically, then those that finish its syllable. */
     ranks: number[];
     /** How many of them are the word typed in full. Several headwords can share a key: co-op, co op. */
     exactCount: number;
-    /** How many of them begin with the key as it stands. Those after finish its last syllable. */
-    literalCount: number;
 }
 
 /** Up to 15 ranks for a search key that is not empty. */
@@ -23,12 +21,11 @@ export function findPrefixMatches(trie: Trie, key: string): PrefixMatches {
     const ranks = node === NO_NODE ? wordsSpacedOtherwise(trie, key) : wordsAt(trie, node);
     const exactCount = ranks.length;
     addCompletions(trie, stemsAt([node]), ranks, MAX_MATCHES);
-    const literalCount = ranks.length;
-    if (literalCount < MAX_MATCHES) {
+    if (ranks.length < MAX_MATCHES) {
         const finished = finishSyllable(key).map((reading) => nodeAt(trie, reading));
         addCompletions(trie, stemsAt(finished), ranks, MAX_MATCHES);
     }
-    return { ranks, exactCount, literalCount };
+    return { ranks, exactCount };
 }
 
 function stemsAt(nodes: number[]): Stem[] {

@@ -122,12 +122,12 @@ function refusalOf(query: string, script: Lang, lang: Lang): SearchStatus | null
 }
 
 function findWords(index: WordIndex, lang: Lang, key: string): Found {
-    const { ranks, exactCount, literalCount } = findPrefixMatches(index.forward, key);
+    const { ranks, exactCount } = findPrefixMatches(index.forward, key);
     let near: number[] = [];
-    if (literalCount === 0) {
+    if (ranks.length === 0) {
         near = findNearSpellings(index, lang, key);
     } else if (exactCount === 0) {
-        near = findDidYouMean(index, lang, key, ranks.slice(0, literalCount));
+        near = findDidYouMean(index, lang, key, ranks);
     }
     return {
         matches: entryIdsOf(index, ranks),

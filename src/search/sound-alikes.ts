@@ -2,101 +2,114 @@
 // at once, and the trie cuts off those that begin no word.
 
 import { VIRAMA, VOWEL_SIGNS } from '@/language/kannada-script';
-import { CLOSING_SPELLINGS, type LatinSpelling, OPENING_SPELLINGS } from '@/language/latin-spellings';
+import type { LatinSpelling } from '@/language/latin-spellings';
 import { VULGAR_FREQUENCY } from '@/models/entry';
 import type { WordIndex } from '@/models/word-index';
 
 import { addCompletions, type Stem } from './completions';
-import { childrenOf, NO_NODE, nodeAt, ROOT, toLabels, wordsAt } from './trie';
+import { spellingsFrom } from './spelling-table';
+import * as tries from './trie';
+
+// Local names, for speed: see within-distance.ts.
+const { childrenOf, LEAF, NO_NODE, nodeAt, ROOT, toLabels } = tries;
 
 /** Readings that cost more are not followed. */
-const MAX_COST = 8;
-/** A whole word that sounds less alike than this waits behind the completions. */
+const MAX_COST = 9;
+/** The same for each letter, since a short query read loosely is any word at all. */
+const MAX_COST_PER_LETTER = 1.75;
+/** Up to this cost, a reading sounds like the query. Looser ones are whole words that vie with completions. */
 const CLOSE_COST = 4;
+/** For a word that goes on past the query. */
+const COMPLETION_COST = 5;
 /** For a spelling that is only begun, as "ne" is on the way to "nee". */
 const UNFINISHED_COST = 1.5;
-const FREQUENCY_WEIGHT = 0.4;
+/** How much the logarithm of a word's frequency counts against the cost of a reading. */
+const FREQUENCY_WEIGHT = 0.45;
 
 const SIGN_LABELS = toLabels(Object.values(VOWEL_SIGNS).join('') + VIRAMA);
 
 /** The ranks of up to `limit` words that sound like `latin`, whole words ahead of completions. */
 export function findSoundAlikes(index: WordIndex, latin: string, limit: number): number[] {
     const { forward: trie, frequencies } = index;
-    const opening = spellingsAlong(latin, OPENING);
-    const closing = spellingsAlong(latin, CLOSING);
-    const wordCosts = new Map<number, number>();
+    const { labels, values } = trie;
+    const maxCost = Math.min(MAX_COST, MAX_COST_PER_LETTER * latin.length);
+    const closeWords: { rank: number; score: number }[] = [];
     const stems: Stem[] = [];
 
-    function addStem(node: number, needsVowel: boolean, cost: number): void {
-        if (cost > CLOSE_COST) {
+    function addStem(node: number, cost: number): void {
+        // Rank is about the inverse of frequency, so this weighs a cost as `score` does.
+        stems.push({ node, handicap: Math.exp(cost / FREQUENCY_WEIGHT) });
+    }
+
+    /** The query is used up at `node`. */
+    function arrive(node: number, needsVowel: boolean, cost: number): void {
+        const isClose = cost <= CLOSE_COST;
+        if (needsVowel) {
+            if (isClose) {
+                addStem(node, cost + COMPLETION_COST);
+            }
             return;
         }
-        // "ka" has had its vowel, so ಕಲಿ completes it and ಕಿವಿ does not.
-        const nodes = needsVowel
-            ? [node]
-            : childrenOf(trie, node).filter((child) => !SIGN_LABELS.includes(trie.labels[child]));
-        stems.push(...nodes.map((stem) => ({ node: stem, handicap: Math.exp(cost) })));
+        for (const child of childrenOf(trie, node)) {
+            const rank = values[child];
+            if (labels[child] !== LEAF) {
+                // "ka" has had its vowel, so ಕಲಿ completes it and ಕಿವಿ does not.
+                if (isClose && !SIGN_LABELS.includes(labels[child])) {
+                    addStem(child, cost + COMPLETION_COST);
+                }
+            } else if (isClose && frequencies[rank] !== VULGAR_FREQUENCY) {
+                closeWords.push({ rank, score: cost - FREQUENCY_WEIGHT * Math.log(frequencies[rank]) });
+            } else {
+                addStem(child, cost);
+            }
+        }
     }
 
     function read(node: number, at: number, needsVowel: boolean, cost: number): void {
         if (at === latin.length) {
-            addStem(node, needsVowel, cost);
-            for (const rank of needsVowel ? [] : wordsAt(trie, node)) {
-                wordCosts.set(rank, Math.min(cost, wordCosts.get(rank) ?? cost));
-            }
+            arrive(node, needsVowel, cost);
         }
-        const spellings = needsVowel ? closing(at) : opening(at);
-        for (let i = 0; i < spellings.length && cost + spellings[i].cost <= MAX_COST; i++) {
+        const byLabel = spellingsFrom(latin.charAt(at), needsVowel);
+        trySpellings(byLabel[LEAF], node, at, cost);
+        const end = node + values[node];
+        for (let child = node + 1; child < end;) {
+            const label = labels[child];
+            if (label !== LEAF && byLabel[label]) {
+                trySpellings(byLabel[label], child, at, cost);
+            }
+            child += label === LEAF ? 1 : values[child];
+        }
+    }
+
+    /** `node` is already past the spellings' first Kannada letter. */
+    function trySpellings(spellings: LatinSpelling[] = [], node: number, at: number, soFar: number): void {
+        for (let i = 0; i < spellings.length && soFar + spellings[i].cost <= maxCost; i++) {
             const spelling = spellings[i];
-            const next = nodeAt(trie, spelling.kannada, node);
+            const end = at + spelling.latin.length;
+            const cost = soFar + spelling.cost;
+            const fits =
+                end <= latin.length
+                    ? latin.startsWith(spelling.latin, at)
+                    : cost + UNFINISHED_COST <= CLOSE_COST && spelling.latin.startsWith(latin.slice(at));
+            if (!fits) {
+                continue;
+            }
+            const next = spelling.kannada.length > 1 ? nodeAt(trie, spelling.kannada.slice(1), node) : node;
             if (next === NO_NODE) {
                 continue;
             }
-            const end = at + spelling.latin.length;
-            if (end > latin.length) {
-                addStem(next, spelling.needsVowel, cost + spelling.cost + UNFINISHED_COST);
+            if (end <= latin.length) {
+                read(next, end, spelling.needsVowel, cost);
             } else {
-                read(next, end, spelling.needsVowel, cost + spelling.cost);
+                addStem(next, cost + UNFINISHED_COST + COMPLETION_COST);
             }
         }
     }
 
     read(ROOT, 0, false, 0);
 
-    const words = [...wordCosts]
-        .map(([rank, cost]) => ({ rank, cost, score: cost - FREQUENCY_WEIGHT * Math.log(frequencies[rank]) }))
-        .sort((a, b) => a.score - b.score || a.rank - b.rank);
-    const close = words.filter(
-        ({ rank, cost }) => cost <= CLOSE_COST && frequencies[rank] !== VULGAR_FREQUENCY,
-    );
-    const ranks = close.slice(0, limit).map(({ rank }) => rank);
+    closeWords.sort((a, b) => a.score - b.score || a.rank - b.rank);
+    const ranks = [...new Set(closeWords.map(({ rank }) => rank))].slice(0, limit);
     addCompletions(trie, stems, ranks, limit);
-    return [...new Set([...ranks, ...words.map(({ rank }) => rank)])].slice(0, limit);
-}
-
-/** Spellings by their first letter, cheapest first. Those with no letter are in every list. */
-function byFirstLetter(spellings: LatinSpelling[]): Map<string, LatinSpelling[]> {
-    const lists = new Map<string, LatinSpelling[]>();
-    const cheapestFirst = [...spellings].sort((a, b) => a.cost - b.cost);
-    for (const letter of new Set(spellings.map(({ latin }) => latin.charAt(0)))) {
-        lists.set(
-            letter,
-            cheapestFirst.filter(({ latin }) => latin === '' || latin[0] === letter),
-        );
-    }
-    return lists;
-}
-
-const OPENING = byFirstLetter(OPENING_SPELLINGS);
-const CLOSING = byFirstLetter(CLOSING_SPELLINGS);
-
-/** For each position of `latin`, the spellings that stand there, or that the end of it begins. */
-function spellingsAlong(latin: string, lists: Map<string, LatinSpelling[]>): (at: number) => LatinSpelling[] {
-    const known: LatinSpelling[][] = [];
-    return (at) => {
-        known[at] ??= (lists.get(latin.charAt(at)) ?? lists.get('') ?? []).filter(
-            (spelling) => latin.startsWith(spelling.latin, at) || spelling.latin.startsWith(latin.slice(at)),
-        );
-        return known[at];
-    };
+    return ranks;
 }

@@ -1,4 +1,4 @@
-// Every word within one or two edits of a key. An edit adds, drops or changes one code point, or
+// Walks every word within one or two edits of a key. An edit adds, drops or changes one code point, or
 // swaps two neighbours.
 //
 // Trying two edits anywhere would visit much of the trie, which is widest at the top. So the key is
@@ -7,98 +7,132 @@
 
 import type { Trie, WordIndex } from '@/models/word-index';
 
-import { childOf, LEAF, NO_NODE, pathTo, ROOT, toLabels, wordsAt } from './trie';
+import * as tries from './trie';
 
-export interface Neighbour {
-    rank: number;
-    distance: number;
-    /** Where it was found, from which `keyOf` spells it. */
-    trie: Trie;
-    node: number;
+// A bundler turns each use of an import into a getter call, which inner loops without a JIT can't afford.
+const { childOf, LEAF, NO_NODE, pathTo, ROOT, toLabels, wordsAt } = tries;
+
+/** Steers a walk, which passes over only the words that cannot stay within their budgets. */
+export interface Guide {
+    /** The least that each edit can cost, at `editSlot`. */
+    editCosts: Float32Array;
+    /** What the edits to the word of this rank must cost less than. A rarer word never has more. */
+    budgetFor(rank: number): number;
+    /** Gets each word once. */
+    visit(rank: number, key: string, distance: number): void;
 }
 
-/** In no particular order. Includes the key itself, at distance 0, if it is a word. */
-export function findWithinDistance(index: WordIndex, key: string, maxEdits: 1 | 2): Neighbour[] {
-    const found = new Map<number, Neighbour>();
+/** The missing side of an edit, and what follows a key's end: as a label, it is a leaf. On both sides, a swap. */
+export const NO_LETTER = LEAF;
+export const EDIT_SLOTS = 1 << 16;
+
+/** Where the cost of typing one label for another stands in `editCosts`. */
+export function editSlot(meant: number, typed: number): number {
+    return (meant << 8) | typed;
+}
+
+/** Nearer words come first. The key itself, if it is a word, counts as one edit away. */
+export function walkWithinDistance(index: WordIndex, key: string, maxEdits: 1 | 2, guide: Guide): void {
     const typed = toLabels(key);
-    const half = Math.ceil(typed.length / 2);
-    if (maxEdits === 1) {
-        collect(index.forward, typed, [0], found);
-    } else {
-        collect(index.forward, typed, [0, half], found);
-        collect(index.backward, typed.reverse(), [typed.length - half, 0], found);
+    const seen = new Set<number>();
+    walkTrie(index.forward, typed, [0]);
+    if (maxEdits === 2) {
+        const half = Math.ceil(typed.length / 2);
+        walkTrie(index.forward, typed, [0, half]);
+        walkTrie(index.backward, [...typed].reverse(), [typed.length - half, 0]);
     }
-    return [...found.values()];
-}
 
-/** A neighbour's search key. Most are never ranked, so they are spelt only on demand. */
-export function keyOf(index: WordIndex, { trie, node }: Neighbour): string {
-    const path = pathTo(trie, node);
-    return (trie === index.backward ? path.reverse() : path).join('');
-}
+    /** `earliest[n]` is the first position of `letters` at which edit number n may be made. */
+    function walkTrie(trie: Trie, letters: number[], earliest: number[]): void {
+        const { labels, values } = trie;
+        const { editCosts, budgetFor } = guide;
+        const length = letters.length;
+        const allowed = earliest.length;
 
-/** `earliest[n]` is the first position of `typed` at which edit number n may be made. */
-function collect(trie: Trie, typed: number[], earliest: number[], found: Map<number, Neighbour>): void {
-    const { labels, values } = trie;
-    const length = typed.length;
-    const maxEdits = earliest.length;
-
-    function walk(start: number, from: number, edits: number): void {
-        const editsFrom = edits < maxEdits ? earliest[edits] : Infinity;
-        let node = start;
-        for (let at = from; ; at++) {
-            // A swap that starts just before the boundary reaches across it.
-            if (at + 1 >= editsFrom) {
-                swap(node, at, edits + 1);
+        function follow(start: number, from: number, edits: number, cost: number): void {
+            const editsFrom = edits < allowed ? earliest[edits] : Infinity;
+            for (let node = start, at = from; node !== NO_NODE; node = childOf(trie, node, letters[at++])) {
+                // A swap that starts just before the boundary reaches across it.
+                if (at + 1 >= editsFrom && at + 1 < length) {
+                    swap(node, at, edits + 1, cost);
+                }
                 if (at >= editsFrom) {
-                    edit(node, at, edits + 1);
+                    edit(node, at, edits + 1, cost);
+                }
+                if (at === length) {
+                    arrive(node, cost);
+                    return;
                 }
             }
-            if (at === length) {
-                record(node, edits);
+        }
+
+        function swap(node: number, at: number, edits: number, cost: number): void {
+            const first = childOf(trie, node, letters[at + 1]);
+            if (first !== NO_NODE) {
+                follow(childOf(trie, first, letters[at]), at + 2, edits, cost + editCosts[NO_LETTER]);
+            }
+        }
+
+        function edit(node: number, at: number, edits: number, cost: number): void {
+            const letter = at < length ? letters[at] : NO_LETTER;
+            if (letter !== NO_LETTER) {
+                follow(node, at + 1, edits, cost + editCosts[letter]);
+            }
+            // After the last edit the next letter must match, which one look at a child's children settles.
+            const isLast = edits === allowed;
+            const next = at + 1 < length ? letters[at + 1] : NO_LETTER;
+            const end = node + values[node];
+            for (let child = node + 1, after = 0; child < end; child = after) {
+                const label = labels[child];
+                if (label === LEAF) {
+                    after = child + 1;
+                    continue;
+                }
+                after = child + values[child];
+                let tryMissing = !isLast;
+                let tryWrong = !isLast;
+                for (let below = child + 1; isLast && below < after;) {
+                    const found = labels[below];
+                    tryMissing ||= found === letter;
+                    tryWrong ||= found === next;
+                    below += found === LEAF ? 1 : values[below];
+                }
+                if (tryMissing || tryWrong) {
+                    const budget = budgetBelow(child);
+                    if (cost >= budget) {
+                        return;
+                    }
+                    const ifMissing = cost + editCosts[label << 8];
+                    if (tryMissing && ifMissing < budget) {
+                        follow(child, at, edits, ifMissing);
+                    }
+                    const ifWrong = cost + editCosts[(label << 8) | letter];
+                    if (tryWrong && ifWrong < budget && letter !== NO_LETTER && letter !== label) {
+                        follow(child, at + 1, edits, ifWrong);
+                    }
+                }
+            }
+        }
+
+        function budgetBelow(node: number): number {
+            let commonest = node + 1;
+            while (labels[commonest] !== LEAF) {
+                commonest++;
+            }
+            return budgetFor(values[commonest]);
+        }
+
+        function arrive(node: number, cost: number): void {
+            const leaf = childOf(trie, node, LEAF);
+            if (leaf === NO_NODE || seen.has(values[leaf]) || cost >= budgetFor(values[leaf])) {
                 return;
             }
-            node = childOf(trie, node, typed[at]);
-            if (node === NO_NODE) {
-                return;
-            }
+            seen.add(values[leaf]);
+            const path = pathTo(trie, node);
+            const word = (trie === index.backward ? path.reverse() : path).join('');
+            wordsAt(trie, node).forEach((rank) => guide.visit(rank, word, allowed));
         }
-    }
 
-    function swap(node: number, at: number, edits: number): void {
-        const first = at + 1 < length ? childOf(trie, node, typed[at + 1]) : NO_NODE;
-        const second = first === NO_NODE ? NO_NODE : childOf(trie, first, typed[at]);
-        if (second !== NO_NODE) {
-            walk(second, at + 2, edits);
-        }
+        follow(ROOT, 0, 0, 0);
     }
-
-    function edit(node: number, at: number, edits: number): void {
-        if (at < length) {
-            walk(node, at + 1, edits); // a letter too many
-        }
-        const end = node + values[node];
-        for (let child = node + 1; child < end; child += labels[child] === LEAF ? 1 : values[child]) {
-            if (labels[child] === LEAF) {
-                continue;
-            }
-            walk(child, at, edits); // a letter left out
-            if (at < length && labels[child] !== typed[at]) {
-                walk(child, at + 1, edits); // a wrong letter
-            }
-        }
-    }
-
-    function record(node: number, distance: number): void {
-        if (childOf(trie, node, LEAF) === NO_NODE) {
-            return;
-        }
-        for (const rank of wordsAt(trie, node)) {
-            if (distance < (found.get(rank)?.distance ?? Infinity)) {
-                found.set(rank, { rank, distance, trie, node });
-            }
-        }
-    }
-
-    walk(ROOT, 0, 0);
 }

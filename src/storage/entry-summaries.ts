@@ -12,7 +12,7 @@ export const ENTRY_SUMMARY_COLUMNS = `
 const SUMMARIES_BY_ID = `
     SELECT ${ENTRY_SUMMARY_COLUMNS}
     FROM json_each(?) AS wanted CROSS JOIN Entry ON Entry.id = wanted.value
-    ORDER BY wanted.key`;
+    ORDER BY wanted.rowid`;
 
 /** One round trip, however many ids. Rows come in the order of `ids`. */
 export function readEntrySummaries(db: SqlDatabase, ids: number[]): Promise<EntrySummary[]> {
