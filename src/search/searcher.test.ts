@@ -138,7 +138,7 @@ describe('"Did you mean"', () => {
 });
 
 test('a whole word that sounds right leads a far commoner completion', async () => {
-    const suggest = await searcherOver({ ಮನ: 10, ಮನವಿ: 900_000, ಮನೆ: 900_000 });
+    const suggest = await searcherOver({ ಮನ: 10, ಮನವಿ: 900_000, ಮನುಷ್ಯ: 900_000 });
     expect(headwords((await suggest('mana')).romanized).slice(0, 2)).toEqual(['ಮನ', 'ಮನವಿ']);
 });
 
