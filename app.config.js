@@ -5,6 +5,7 @@ const { require: requireTypeScript } = require('tsx/cjs/api');
 const { version } = require('./package.json');
 
 const { PALETTES } = requireTypeScript('./src/styles/palette.ts', __filename);
+const { assertFitForStore } = requireTypeScript('./scripts/support/store-gate.ts', __filename);
 
 const VARIANTS = {
     development: { name: 'Kannada Dictionary (Dev)', suffix: '.dev' },
@@ -25,6 +26,10 @@ module.exports = function configure() {
     const variant = process.env.APP_VARIANT || 'development';
     if (!Object.hasOwn(VARIANTS, variant)) {
         throw new Error(`APP_VARIANT is "${variant}". Use one of: ${Object.keys(VARIANTS).join(', ')}.`);
+    }
+    // Here, so that a native build stops just as an export does.
+    if (variant === 'production') {
+        assertFitForStore(__dirname, process.env.DICTIONARY_GLOSSARIES);
     }
     const { name, suffix } = VARIANTS[variant];
     const appId = `app.kannadadictionary${suffix}`;

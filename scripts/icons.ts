@@ -2,7 +2,7 @@
 
 import path from 'node:path';
 
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import { PALETTES } from '@/styles/palette';
 
@@ -66,7 +66,7 @@ async function drawLetter({
     return { input: data, left: centre - width / 2, top: Math.round((SIDE - info.height) / 2) - 14 };
 }
 
-async function draw(background: string): Promise<sharp.Sharp> {
+async function draw(background: string): Promise<Sharp> {
     const letters = await Promise.all(LETTERS.map(drawLetter));
     return sharp(
         await sharp(svg(background + BOOK))
