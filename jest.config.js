@@ -22,7 +22,12 @@ const COMPILED_PACKAGES = [
 const shared = {
     roots: ['<rootDir>/src', '<rootDir>/scripts'],
     globalSetup: '<rootDir>/src/testing/global-setup.js',
-    moduleNameMapper: { '\\.css$': '<rootDir>/src/testing/stand-ins/css.ts', '^@/(.*)$': '<rootDir>/src/$1' },
+    moduleNameMapper: {
+        '\\.css$': '<rootDir>/src/testing/stand-ins/css.ts', // Metro takes this one's source, whose worklets Babel marks. Its CommonJS build has none.
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+            'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+        '^@/(.*)$': '<rootDir>/src/$1',
+    },
     transformIgnorePatterns: [
         `/node_modules/(?!${COMPILED_PACKAGES.join('|')})`,
         '/node_modules/react-native-reanimated/plugin/',

@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { Appearance, useColorScheme } from 'react-native';
 
 import { PALETTES } from '@/styles/palette';
-import { launchApp, relaunchApp } from '@/testing/app';
+import { launchApp, press, relaunchApp } from '@/testing/app';
 import { setDiskFull } from '@/testing/device';
-import { searchField, tap } from '@/testing/search-screen';
+import { searchField } from '@/testing/search-screen';
 
 const schemeShown = () =>
     ['light', 'dark'].find((scheme) => PALETTES[scheme].quiet === searchField().props.placeholderTextColor);
@@ -25,7 +25,7 @@ test("the switch is remembered, and the system's own parts follow it", async () 
     const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
     setSystemScheme('light');
     await launchApp();
-    await tap(screen.getByRole('button', { name: 'Switch to the dark theme' }));
+    await press(screen.getByRole('button', { name: 'Switch to the dark theme' }));
     await relaunchApp();
 
     expect(schemeShown()).toBe('dark');
@@ -36,7 +36,7 @@ test('a switch that cannot be stored says so, and changes nothing', async () => 
     setSystemScheme('light');
     await launchApp();
     setDiskFull(true);
-    await tap(screen.getByRole('button', { name: 'Switch to the dark theme' }));
+    await press(screen.getByRole('button', { name: 'Switch to the dark theme' }));
 
     expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
     expect(schemeShown()).toBe('light');

@@ -1,6 +1,6 @@
 // Runs the whole app in a test. Timers are fake from the launch on.
 
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { killProcess } from './device';
@@ -31,4 +31,14 @@ export async function passTime(ms = 0): Promise<void> {
     for (let round = 0; round < 4; round++) {
         await act(() => jest.advanceTimersByTimeAsync(0));
     }
+}
+
+export async function press(element: typeof screen.root): Promise<void> {
+    fireEvent.press(element);
+    await passTime();
+}
+
+/** Presses the control with that accessible name. */
+export function tap(name: string | RegExp, role = 'button'): Promise<void> {
+    return press(screen.getByRole(role, { name }));
 }

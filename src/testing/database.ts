@@ -39,3 +39,8 @@ export async function bundleDictionary(words: readonly DictionaryWord[]): Promis
         },
     };
 }
+
+/** The rows of one of the user's tables, oldest first. */
+export async function readTable(table: string): Promise<Record<string, unknown>[]> {
+    return (await openTestDatabase()).getAllAsync(`SELECT * FROM ${table} ORDER BY rowid`, []);
+}

@@ -23,11 +23,6 @@ export async function pressEnter(): Promise<void> {
     await passTime();
 }
 
-export async function tap(element: Element): Promise<void> {
-    fireEvent.press(element);
-    await passTime();
-}
-
 function textOf(node: Element | string): string {
     return typeof node === 'string' ? node : node.children.map(textOf).join('');
 }

@@ -1,17 +1,17 @@
 // What the study tests share: saved words, a speech engine, and playing a quiz through the screen.
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { hasKannada } from '@/language/kannada-script';
-import type { SavedWord, StudyItem } from '@/models/study';
+import type { SavedWord } from '@/models/study';
 import type { Voice } from '@/services/speech';
-import { deviceSpeech } from '@/services/speech-device';
 import { createLocalSpeech, type LocalSpeech } from '@/services/speech-local';
 import { addToPlan } from '@/storage/study-plan';
 import { useQuizStore } from '@/stores/quiz';
 
-import { passTime } from './app';
+import { press } from './app';
 import { openTestDatabase } from './database';
+import { localServices } from './services';
 
 export const FOUR_WORDS = ['water', 'house', 'book', 'ನಾಯಿ'];
 
@@ -28,20 +28,10 @@ export async function fillPlan(words: string[], columns?: string): Promise<void>
     }
 }
 
-export async function readTable<Row = StudyItem>(table = 'StudyItem'): Promise<Row[]> {
-    return (await openTestDatabase()).getAllAsync<Row>(`SELECT * FROM ${table} ORDER BY rowid`, []);
-}
-
-/** Puts the stand-in in place of the device's engine. */
+/** Gives the test phone's engine these voices. */
 export function installSpeech(voices?: Voice[]): LocalSpeech {
-    const speech = createLocalSpeech(voices);
-    Object.assign(deviceSpeech, speech);
-    return speech;
-}
-
-export async function tap(name: string | RegExp, role = 'button'): Promise<void> {
-    fireEvent.press(screen.getByRole(role, { name }));
-    await passTime();
+    localServices.speech = createLocalSpeech(voices);
+    return localServices.speech;
 }
 
 export function currentQuestion() {
@@ -51,6 +41,5 @@ export function currentQuestion() {
 
 export async function answer(isRight: boolean): Promise<void> {
     const option = (currentQuestion().rightOption + (isRight ? 0 : 1)) % 4;
-    fireEvent.press(screen.getAllByTestId('quiz-option')[option]);
-    await passTime();
+    await press(screen.getAllByTestId('quiz-option')[option]);
 }

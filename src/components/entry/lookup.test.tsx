@@ -2,10 +2,10 @@ import { screen, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import * as entries from '@/storage/entries';
-import { launchApp, relaunchApp } from '@/testing/app';
+import { launchApp, press, relaunchApp } from '@/testing/app';
 import { bundleDictionary } from '@/testing/database';
 import { setDiskFull } from '@/testing/device';
-import { listedWords, pressEnter, searchFor, tap } from '@/testing/search-screen';
+import { listedWords, pressEnter, searchFor } from '@/testing/search-screen';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -34,7 +34,7 @@ test('acceptance 1: on a fresh install with no network, the first suggestion for
     const fetch = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Network request failed'));
     await launchApp();
     await searchFor('water');
-    await tap(screen.getAllByTestId('suggestion')[0]);
+    await press(screen.getAllByTestId('suggestion')[0]);
 
     expect(heading('water')).toBeVisible();
     expect(screen.getAllByTestId('meaning')[0]).toHaveTextContent(/^1\.ನೀರುnīru/);
@@ -57,7 +57,7 @@ test('acceptance 2: in Auto, a Kannada word switches the direction to KN→EN, a
 
 test('acceptance 3: "cold" is among the antonyms of "hot", and opens its entry', async () => {
     await launchApp('/entry?lang=en&word=hot');
-    await tap(within(screen.getByTestId('antonyms')).getByRole('button', { name: 'cold' }));
+    await press(within(screen.getByTestId('antonyms')).getByRole('button', { name: 'cold' }));
 
     expect(heading('cold')).toBeVisible();
 });
@@ -76,12 +76,12 @@ describe('Entry Detail', () => {
 
     test('a meaning opens its own entry, and Back returns the way you came, from a link too', async () => {
         const app = await launchApp('/entry?lang=en&word=fire');
-        await tap(screen.getByText('ಬೆಂಕಿ'));
+        await press(screen.getByText('ಬೆಂಕಿ'));
         expect(heading('ಬೆಂಕಿ')).toBeVisible();
 
-        await tap(button('Back'));
+        await press(button('Back'));
         expect(heading('fire')).toBeVisible();
-        await tap(button('Back'));
+        await press(button('Back'));
         expect(app.getPathname()).toBe('/');
     });
 
@@ -89,7 +89,7 @@ describe('Entry Detail', () => {
         await launchApp('/entry?lang=en&word=fire');
         expect(screen.getAllByTestId('meaning')[1]).toHaveTextContent(/^2\.ಗುಂಡು ಹಾರಿಸುguṁḍu hārisuverb/);
 
-        await tap(screen.getByText('ಗುಂಡು ಹಾರಿಸು'));
+        await press(screen.getByText('ಗುಂಡು ಹಾರಿಸು'));
         expect(heading('fire')).toBeVisible();
     });
 
@@ -107,7 +107,7 @@ describe('Entry Detail', () => {
             const app = await launchApp(`/entry${query}`);
             expect(screen.getByText('Word not found')).toBeVisible();
 
-            await tap(button('Go to Search'));
+            await press(button('Go to Search'));
             expect(app.getPathname()).toBe('/');
         },
     );
@@ -115,7 +115,7 @@ describe('Entry Detail', () => {
     test('a failed read shows a message with Retry', async () => {
         jest.spyOn(entries, 'readEntryDetail').mockRejectedValueOnce(new Error('disk I/O error'));
         await launchApp('/entry?lang=en&word=fire');
-        await tap(button('Retry'));
+        await press(button('Retry'));
 
         expect(heading('fire')).toBeVisible();
     });
@@ -123,11 +123,11 @@ describe('Entry Detail', () => {
     test('copy puts the headword and meanings on the clipboard, and says whether it could', async () => {
         setStringAsync.mockResolvedValueOnce(true).mockRejectedValueOnce(new Error('denied'));
         await launchApp('/entry?lang=en&word=fire');
-        await tap(button('Copy word and meanings'));
+        await press(button('Copy word and meanings'));
         expect(setStringAsync).toHaveBeenCalledWith('fire\n1. ಬೆಂಕಿ\n2. ಗುಂಡು ಹಾರಿಸು');
         expect(screen.getByText('Copied to the clipboard')).toBeOnTheScreen();
 
-        await tap(button('Copy word and meanings'));
+        await press(button('Copy word and meanings'));
         expect(screen.getByText('That could not be copied.')).toBeOnTheScreen();
     });
 
@@ -136,14 +136,14 @@ describe('Entry Detail', () => {
         await searchFor('r');
         await searchFor('fire');
         await pressEnter();
-        await tap(screen.getByText('ಬೆಂಕಿ'));
-        await tap(button('Back'));
-        await tap(button('Back'));
-        await tap(button('Clear text'));
+        await press(screen.getByText('ಬೆಂಕಿ'));
+        await press(button('Back'));
+        await press(button('Back'));
+        await press(button('Clear text'));
         expect(listedWords('recent-search')).toEqual(['ಬೆಂಕಿ', 'fire']);
 
         await relaunchApp();
-        await tap(screen.getAllByTestId('recent-search')[1]);
+        await press(screen.getAllByTestId('recent-search')[1]);
         expect(heading('fire')).toBeVisible();
     });
 

@@ -3,9 +3,9 @@ import { AccessibilityInfo } from 'react-native';
 
 import * as connecting from '@/storage/connect';
 import * as summaries from '@/storage/entry-summaries';
-import { launchApp, passTime } from '@/testing/app';
+import { launchApp, passTime, press } from '@/testing/app';
 import { bundleDictionary } from '@/testing/database';
-import { listedWords, pressEnter, searchField, searchFor, tap } from '@/testing/search-screen';
+import { listedWords, pressEnter, searchField, searchFor } from '@/testing/search-screen';
 
 const entry =
     (lang) =>
@@ -80,7 +80,7 @@ describe('a row', () => {
         await searchFor('wat');
         expect(screen.getByTestId('search-results')).toHaveProp('keyboardShouldPersistTaps', 'handled');
 
-        await tap(screen.getByText('watch'));
+        await press(screen.getByText('watch'));
         expect(app.getSearchParams()).toEqual({ lang: 'en', word: 'watch' });
     });
 });
@@ -143,18 +143,18 @@ describe('the list', () => {
         await searchFor('mane');
         expect([section('found'), section('soundAlikes')]).toEqual([['manet'], ['ಮನೆ']]);
 
-        await tap(screen.getByRole('radio', { name: 'Kannada to English' }));
+        await press(screen.getByRole('radio', { name: 'Kannada to English' }));
         expect(section('found')).toEqual(['ಮನೆ']);
         expect(screen.queryByTestId('section-soundAlikes')).toBeNull();
     });
 
     test('offers a one-tap switch of direction for Kannada typed in EN→KN', async () => {
         await launchApp();
-        await tap(screen.getByRole('radio', { name: 'English to Kannada' }));
+        await press(screen.getByRole('radio', { name: 'English to Kannada' }));
         await searchFor('ನೀರು');
         expect(listedWords()).toEqual([]);
 
-        await tap(screen.getByRole('button', { name: 'Search Kannada to English' }));
+        await press(screen.getByRole('button', { name: 'Search Kannada to English' }));
         expect(screen.getByRole('radio', { name: 'Kannada to English' })).toBeChecked();
         expect(listedWords()).toEqual(['ನೀರು']);
     });
@@ -191,7 +191,7 @@ describe('the list', () => {
         await launchApp();
         await searchFor('wat');
         await pressEnter();
-        await tap(screen.getByRole('button', { name: 'Back' }));
+        await press(screen.getByRole('button', { name: 'Back' }));
 
         expect(searchField()).toHaveDisplayValue('wat');
         expect(listedWords()).toEqual(['water', 'watch']);
@@ -203,7 +203,7 @@ describe('the list', () => {
         await searchFor('wat');
         expect(screen.getByText('The dictionary could not be searched.')).toBeVisible();
 
-        await tap(screen.getByRole('button', { name: 'Retry' }));
+        await press(screen.getByRole('button', { name: 'Retry' }));
         expect(listedWords()).toEqual(['water', 'watch']);
     });
 });
