@@ -6,6 +6,7 @@ import { deleteDatabaseAsync, importDatabaseFromAssetAsync } from 'expo-sqlite';
 import { StorageFailure } from '@/models/storage-failure';
 
 import { DICTIONARY_ASSET, DICTIONARY_MANIFEST } from './bundled-dictionary';
+import { WORKER_LOCK } from './web-worker-lock';
 
 const DICTIONARY_NAME = 'dictionary.db';
 
@@ -39,6 +40,8 @@ export async function claimFiles(): Promise<void> {
                 reject(error.name === 'TimeoutError' ? new StorageFailure('other-tab') : error),
             );
     });
+    // A worker outlives its page while it finishes a long write.
+    await navigator.locks.request(WORKER_LOCK, () => undefined);
     hasClaim = true;
     // Otherwise a browser short of space may delete the diary.
     void navigator.storage.persist();
