@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useDatabase } from '@/context/database';
 import type { StudyItem, WithEntry } from '@/models/study';
 import { removeWord } from '@/stores/study-plan';
+import { openEntry } from '@/utils/open-entry';
 
 import { SavedWordCard } from './SavedWordCard';
 
@@ -28,6 +29,20 @@ export function PlanRow({ item }: { item: WithEntry<StudyItem> }): ReactElement 
     const { t } = useTranslation();
     const db = useDatabase();
     const row = useRef<SwipeableMethods>(null);
+    // In a browser, the end of a drag is also a click on the card.
+    const wasDragged = useRef(false);
+
+    function startTouch(): boolean {
+        wasDragged.current = false;
+        return false;
+    }
+
+    function open(): void {
+        if (!wasDragged.current) {
+            openEntry(item);
+        }
+        wasDragged.current = false;
+    }
 
     async function remove(): Promise<void> {
         if (!(await removeWord(db, item))) {
@@ -36,17 +51,19 @@ export function PlanRow({ item }: { item: WithEntry<StudyItem> }): ReactElement 
     }
 
     return (
-        <View className="px-4 pb-2.5" testID="plan-row">
+        <View className="px-4 pb-2.5" testID="plan-row" onStartShouldSetResponderCapture={startTouch}>
             <Swipeable
                 ref={row}
                 leftThreshold={SWIPE_TO_DELETE}
                 rightThreshold={SWIPE_TO_DELETE}
                 renderLeftActions={renderBin}
                 renderRightActions={renderBin}
+                onSwipeableOpenStartDrag={() => (wasDragged.current = true)}
                 onSwipeableWillOpen={remove}
             >
                 <SavedWordCard
                     word={item}
+                    onOpen={open}
                     tag={t(`study.status.${item.status}`)}
                     trailing={
                         <IconButton

@@ -10,14 +10,15 @@ import { openEntry } from '@/utils/open-entry';
 
 interface SavedWordCardProps {
     word: WithEntry<SavedWord>;
+    onOpen?: (word: SavedWord) => void;
     tag?: string;
     trailing?: ReactNode;
 }
 
-export function SavedWordCard({ word, ...props }: SavedWordCardProps): ReactElement {
+export function SavedWordCard({ word, onOpen = openEntry, ...props }: SavedWordCardProps): ReactElement {
     const { t } = useTranslation();
     if (word.entry) {
-        return <WordCard {...props} word={word.entry} onPress={() => openEntry(word)} />;
+        return <WordCard {...props} word={word.entry} onPress={() => onOpen(word)} />;
     }
     return (
         <WordCard {...props} word={word}>
