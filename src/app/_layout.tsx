@@ -17,6 +17,7 @@ import { ThemeProvider } from '@/context/theme';
 import { useEntitlementRefresh } from '@/hooks/use-entitlement-refresh';
 import { useLaunch } from '@/hooks/use-launch';
 import { useQuizRecovery } from '@/hooks/use-quiz-recovery';
+import { useUnloadGuard } from '@/hooks/use-unload-guard';
 
 export { CrashScreen as ErrorBoundary } from '@/components/startup/CrashScreen';
 
@@ -26,6 +27,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 function Screens(): ReactElement {
     useQuizRecovery();
     useEntitlementRefresh();
+    useUnloadGuard();
     return (
         <Stack
             screenOptions={{

@@ -44,7 +44,8 @@ function insertionFor(key: string, before: string): string {
     if (key === ANUSVARA || key === VISARGA) {
         return ENDS_IN_VOWEL.test(before) ? key : `ಅ${key}`;
     }
-    if (ENDS_IN_CONSONANT.test(before)) {
+    // Loans write English's short a as a vowel with ಯ joined to it: ಆ್ಯಪ್.
+    if (ENDS_IN_CONSONANT.test(before) || (key === VIRAMA && /[ಅಆ]$/.test(before))) {
         return key;
     }
     return key === VIRAMA || key === NUKTA ? '' : (VOWEL_OF_SIGN.get(key) ?? key);

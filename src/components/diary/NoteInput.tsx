@@ -2,7 +2,7 @@
 
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { Platform, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
 import { TextField } from '@/components/ui/TextField';
@@ -36,6 +36,15 @@ export function NoteInput({ store, field, usesSystemKeyboard }: NoteInputProps):
         }
     }, [placed]);
 
+    function type(typed: string): void {
+        onType(field, typed);
+        // A browser reports no new selection after text that came without keys: a paste, or dictation.
+        if (Platform.OS === 'web' && !store.getState().overflowed) {
+            const { selectionStart, selectionEnd } = input.current as unknown as HTMLTextAreaElement;
+            onSelect(field, { start: selectionStart, end: selectionEnd });
+        }
+    }
+
     return (
         <>
             <TextField
@@ -56,7 +65,7 @@ export function NoteInput({ store, field, usesSystemKeyboard }: NoteInputProps):
                 autoComplete="off"
                 onFocus={() => onFocus(field)}
                 onSelectionChange={({ nativeEvent }) => onSelect(field, nativeEvent.selection)}
-                onChangeText={(typed) => onType(field, typed)}
+                onChangeText={type}
                 {...(!isBody && {
                     submitBehavior: 'submit',
                     returnKeyType: 'next',
