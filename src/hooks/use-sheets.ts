@@ -2,7 +2,7 @@
 
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette, useScheme } from '@/context/theme';
@@ -25,6 +25,15 @@ export interface Sheets {
     confirm(question: Heading & { confirmLabel: string }): Promise<boolean>;
 }
 
+/** The library gives its dialog no name, so a browser's screen reader would have none to say. */
+function nameDialog(title: string): void {
+    if (Platform.OS === 'web') {
+        requestAnimationFrame(() =>
+            document.querySelector('[aria-modal]')?.setAttribute('aria-label', title),
+        );
+    }
+}
+
 export function useSheets(): Sheets {
     const { t } = useTranslation();
     const { showActionSheetWithOptions } = useActionSheet();
@@ -36,6 +45,7 @@ export function useSheets(): Sheets {
         const options = [...items.map((item) => item.label), t('common.cancel')];
         // Android's sheet is drawn by the app, so the keyboard would cover it.
         Keyboard.dismiss();
+        nameDialog(title);
         return new Promise((resolve) => {
             showActionSheetWithOptions(
                 {
