@@ -63,6 +63,10 @@ export async function buildDictionary(
         ? ({ kind: 'full', glossaries } as const)
         : ({ kind: 'starter', glossaries: false } as const);
     const manifest = await publish(outDir, compiled.words, about, print);
+    if (settings.listUnconfirmed) {
+        const unconfirmed = compiled.corePairs.filter(({ confirmed }) => !confirmed);
+        unconfirmed.forEach(({ place, english, kannada }) => report(`${place}\t${english}\t${kannada}`));
+    }
     summarize(manifest, compiled).forEach((line) => report(line));
     if (!folder) {
         report(STARTER_NOTICE);

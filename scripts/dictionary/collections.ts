@@ -23,14 +23,25 @@ export function increase<Key>(counts: Map<Key, number>, key: Key, amount = 1): v
 
 /** Highest score first. Ties keep their order. */
 export function sortByScore<Item>(items: Iterable<Item>, scoreOf: (item: Item) => number): Item[] {
-    return Array.from(items, (item) => ({ item, score: scoreOf(item) }))
+    const list = [...items];
+    if (list.length < 2) {
+        return list;
+    }
+    return list
+        .map((item) => ({ item, score: scoreOf(item) }))
         .sort((a, b) => b.score - a.score)
         .map(({ item }) => item);
 }
 
 /** The first item of each key, in order. */
 export function uniqueBy<Item>(items: Iterable<Item>, keyOf: (item: Item) => string): Item[] {
-    return Array.from(groupBy(items, keyOf).values(), ([first]) => first);
+    const seen = new Set<string>();
+    return [...items].filter((item) => {
+        const key = keyOf(item);
+        const isFirst = !seen.has(key);
+        seen.add(key);
+        return isFirst;
+    });
 }
 
 export function memoize<Result>(compute: (text: string) => Result): (text: string) => Result {

@@ -3,7 +3,7 @@
 import { normalizeText } from '@/language/normalize';
 import { LANGUAGES } from '@/models/entry';
 
-import type { Ranking } from './meanings';
+import type { Ranking } from './ranking';
 
 export interface CheckedPair {
     /** `file:line` in the core list. */
@@ -28,7 +28,7 @@ export function checkCoreList({ core, alar, english, kannada, pairs }: Ranking):
                     .get(form)
                     ?.some(
                         (pair) =>
-                            spellings.includes(pair.english) && (pair.alar > 0 || pair.glossaries.size > 0),
+                            spellings.includes(pair.english) && (pair.alar > 0 || pair.glossaries.length > 0),
                     ) ||
                 alar.get(form)?.senses.some(({ text }) => spellings.some((word) => usesWord(text, word))),
         );

@@ -1,7 +1,8 @@
-// `npm run dictionary -- [--starter | --full] [--if-stale] [--out DIR]`. See docs/data.md.
+// `npm run dictionary -- [--starter | --full] [--if-stale] [--unconfirmed] [--out DIR]`. See docs/data.md.
 
 import { join } from 'node:path';
 
+import { runCommand } from '../support/run-command';
 import { buildDictionary } from './build';
 import { PROJECT_ROOT, readSettings } from './settings';
 import { USUAL_PLACES } from './sources/locate';
@@ -10,12 +11,7 @@ function report(line: string): void {
     console.log(`${process.uptime().toFixed(0).padStart(3)} s  ${line}`);
 }
 
-async function main(): Promise<void> {
+runCommand(async () => {
     const settings = readSettings(process.argv.slice(2), process.env);
     await buildDictionary(settings, { dataDir: join(PROJECT_ROOT, 'data'), places: USUAL_PLACES, report });
-}
-
-main().catch((error: Error) => {
-    console.error(`The dictionary was not built. ${error.message}`);
-    process.exitCode = 1;
 });

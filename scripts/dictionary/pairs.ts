@@ -32,11 +32,15 @@ export interface Pair {
     pos: PartOfSpeech | null;
     inEnglishCore?: CorePlace;
     inKannadaCore?: CorePlace;
-    /** Each glossary that gives it, with a weight up to 1. */
-    glossaries: Map<string, number>;
+    /** The glossaries that give it. */
+    glossaries: readonly string[];
+    /** Up to 1 for each of them, by how early in its row the meaning stands. */
+    glossaryWeight: number;
     /** Up to 1 for a leading, plain sense of Alar's; 0 where Alar does not give it. */
     alar: number;
 }
+
+const NONE: readonly string[] = [];
 
 export class PairTable {
     readonly byEnglish = new Map<string, Pair[]>();
@@ -49,7 +53,15 @@ export class PairTable {
         if (found) {
             return found;
         }
-        const pair: Pair = { english, kannada, kannadaSpelling, pos: null, glossaries: new Map(), alar: 0 };
+        const pair: Pair = {
+            english,
+            kannada,
+            kannadaSpelling,
+            pos: null,
+            glossaries: NONE,
+            glossaryWeight: 0,
+            alar: 0,
+        };
         append(this.byEnglish, english, pair);
         append(this.byKannada, kannada, pair);
         return pair;
@@ -61,8 +73,6 @@ export function isCore(pair: Pair): boolean {
 }
 
 /** How strongly the public sources agree. Glossaries copy each other, so each further one counts less. */
-export function support({ glossaries, alar }: Pair): number {
-    let weight = 0;
-    glossaries.forEach((each) => (weight += each));
-    return Math.log2(1 + weight) + alar + (weight > 0 && alar > 0 ? 1 : 0);
+export function support({ glossaryWeight, alar }: Pair): number {
+    return Math.log2(1 + glossaryWeight) + alar + (glossaryWeight > 0 && alar > 0 ? 1 : 0);
 }

@@ -13,6 +13,8 @@ export interface BuildSettings {
     ifStale: boolean;
     outDir: string;
     sourcesDir?: string;
+    /** Print the core pairs that no source confirms. */
+    listUnconfirmed: boolean;
 }
 
 const Environment = z.object({
@@ -30,6 +32,7 @@ export function readSettings(args: string[], env: Record<string, string | undefi
             starter: { type: 'boolean', default: false },
             full: { type: 'boolean', default: false },
             'if-stale': { type: 'boolean', default: false },
+            unconfirmed: { type: 'boolean', default: false },
             out: { type: 'string', default: join(PROJECT_ROOT, 'assets/dictionary') },
         },
     });
@@ -59,6 +62,7 @@ export function readSettings(args: string[], env: Record<string, string | undefi
         kind: flags.starter ? 'starter' : needsFull ? 'full' : 'best',
         glossaries: DICTIONARY_GLOSSARIES !== 'exclude',
         ifStale: flags['if-stale'],
+        listUnconfirmed: flags.unconfirmed,
         outDir: resolve(flags.out),
         sourcesDir: DICTIONARY_SOURCES && resolve(DICTIONARY_SOURCES),
     };

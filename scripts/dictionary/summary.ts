@@ -5,13 +5,12 @@ import { LANGUAGES } from '@/models/entry';
 
 import { percent } from '../support/figures';
 import type { Compiled } from './compile';
-import { checkCoreList } from './core-check';
 
 export const LANGUAGE_NAMES = { en: 'English', kn: 'Kannada' } as const;
 
 export function summarize(
     { kind, glossaries, bytes }: DictionaryManifest,
-    { words, ranking }: Compiled,
+    { words, corePairs }: Compiled,
 ): string[] {
     const lines = [
         `Built the ${kind} dictionary, ${glossaries ? 'with' : 'without'} the glossaries: ${(bytes / 1e6).toFixed(1)} MB`,
@@ -21,10 +20,9 @@ export function summarize(
         }),
     ];
     if (kind === 'full') {
-        const checked = checkCoreList(ranking);
-        const confirmed = checked.filter((pair) => pair.confirmed).length;
+        const confirmed = corePairs.filter((pair) => pair.confirmed).length;
         lines.push(
-            `  Core pairs that the sources confirm: ${percent(confirmed, checked.length)} of ${format(checked.length)}`,
+            `  Core pairs that the sources confirm: ${percent(confirmed, corePairs.length)} of ${format(corePairs.length)}`,
         );
     }
     return lines;

@@ -1,7 +1,7 @@
 // Whether the everyday meaning comes first, in both directions, and how many headwords there are.
 
 import { normalizeText } from '@/language/normalize';
-import { type Lang, LANGUAGES } from '@/models/entry';
+import { type Lang, LANGUAGES, otherLanguage } from '@/models/entry';
 import type { SqlDatabase } from '@/storage/sql-database';
 
 import { append } from '../dictionary/collections';
@@ -42,7 +42,7 @@ export async function measure(): Promise<Figure[]> {
     return figures;
 }
 
-/** Scores the words that are headwords, and gives the share of all words as the reference. */
+/** Scores the pairs whose two words are both headwords. The reference is the share of all listed words. */
 async function score(
     db: SqlDatabase,
     lang: Lang,
@@ -52,6 +52,10 @@ async function score(
 ): Promise<Omit<Figure, 'measure'>> {
     let scored = 0;
     let right = 0;
+    let rightOfAll = 0;
+    const answerable = new Set(
+        (await readHeadwords(db, otherLanguage(lang))).map(({ normalized }) => normalized),
+    );
     for (const [word, listed] of answers) {
         const senses = await db.getAllAsync<{ gloss: string }>(
             `SELECT gloss FROM Entry JOIN Sense ON entryId = Entry.id
@@ -59,14 +63,16 @@ async function score(
             [lang, word],
         );
         const meanings = senses.map(({ gloss }) => normalizeText(gloss));
-        if (meanings.length > 0) {
+        const isMet = meanings.length > 0 && listed.some((answer) => isRight(meanings, answer));
+        rightOfAll += Number(isMet);
+        if (meanings.length > 0 && listed.some((answer) => answerable.has(answer))) {
             scored += 1;
-            right += listed.some((answer) => isRight(meanings, answer)) ? 1 : 0;
+            right += Number(isMet);
         }
     }
     return {
-        result: `${percent(right, scored)} of ${scored} headwords`,
-        reference: `${percent(right, answers.size)} of all ${answers.size} listed words`,
+        result: `${percent(right, scored)} of ${scored}`,
+        reference: `${percent(rightOfAll, answers.size)} of all ${answers.size} listed words`,
         target: { text: `at least ${percent(target)}`, met: right / scored >= target },
     };
 }

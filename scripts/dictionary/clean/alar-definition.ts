@@ -16,6 +16,11 @@ const SCIENTIFIC_NAME =
 
 /** The longest first meaning that fits a suggestion row or a quiz option. */
 export const SHORT_GLOSS = 40;
+const INFINITIVE = /^to (?!or )/;
+const ABSTRACT_OPENING = /^the (?:act|action|process)(?:(?:,| or) (?:an )?\w+)* of (?=\w+ing )/;
+const LONGEST_LIST = 50;
+/** Where a description is complete without what follows: "Śiva, who…", "a kind of net used to…". */
+const ASIDE = /,? (?:which|that|who|whose|used|usu\.|esp\.|having) |,? of [A-Z][a-z]+ae /;
 /** Where a long clause can stop and still say something. */
 const CLAUSE_BREAK =
     /,|:| - | (?:which|that|who|whose|where|when|used|usu\.|esp\.|as|having|with|for|by|from|in|on|of|or|and|made|consisting) /g;
@@ -43,11 +48,14 @@ export function registerOf(definition: string): Register {
 
 /** Splits at the semicolons that are outside brackets. */
 export function splitClauses(sense: string): string[] {
-    return sense.split(/\s*;\s*(?![^()]*\))/).filter((clause) => clause !== '');
+    return sense.split(/\s*;\s*(?![^()]*\))/).filter((clause) => clause !== '' && clause !== '(?)');
 }
 
 /** The words that a clause offers as translations: "to eat" gives eat, "a box, chest or case" all three. */
 export function equivalentsOf(clause: string): string[] {
+    if (clause.length > LONGEST_LIST && !/\(| - /.test(clause)) {
+        return [];
+    }
     const bare = withoutBrackets(clause).replace(/ - .*|,? (?:etc|in gen)\.?$/, '');
     const items = bare.split(/, (?:or )?| or /).map((item) => item.replace(/^(?:an?|the|to|being) /i, ''));
     const wordsAllowed = items.length === 1 ? 4 : 1;
@@ -65,24 +73,33 @@ export function scientificNameOf(sense: string): string | undefined {
 
 /** The start of a sense, within `SHORT_GLOSS` characters, for one that has no short equivalent. */
 export function shorten(sense: string): string {
+    const [opening] = splitClauses(sense);
+    if (opening.length <= SHORT_GLOSS && !opening.startsWith('(')) {
+        return opening.replace(INFINITIVE, '');
+    }
     const clauses = splitClauses(sense)
         .map(withoutBrackets)
         .filter((clause) => clause !== '')
-        .map((clause) => clause.replace(/^to (?!or )/, ''));
+        .map((clause) => clause.replace(INFINITIVE, '').replace(ABSTRACT_OPENING, ''));
     const whole = clauses.find((clause) => clause.length <= SHORT_GLOSS);
     if (whole !== undefined) {
         return whole;
     }
     const [clause] = clauses;
-    const phrase = Array.from(clause.matchAll(CLAUSE_BREAK), ({ index }) => clause.slice(0, index))
-        .filter((start) => start.length <= SHORT_GLOSS && start.length >= SHORT_GLOSS / 2)
-        .findLast((start) => !DANGLING.test(start));
-    if (phrase !== undefined && scientificNameOf(sense)) {
-        return phrase;
+    const [subject] = clause.split(ASIDE);
+    const isTelling = /[A-Z]|^\p{Lu}/u.test(subject) || subject.length >= SHORT_GLOSS / 2;
+    if (subject.length <= SHORT_GLOSS && isTelling && !DANGLING.test(subject)) {
+        return subject;
     }
-    return `${(phrase ?? clause.slice(0, SHORT_GLOSS).replace(/ \S*$/, '')).slice(0, SHORT_GLOSS - 1).replace(/,$/, '')}…`;
+    const phrase = Array.from(clause.matchAll(CLAUSE_BREAK), ({ index }) => clause.slice(0, index))
+        .filter((start) => start.length < SHORT_GLOSS && start.length >= SHORT_GLOSS / 2)
+        .findLast((start) => !DANGLING.test(start));
+    return `${(phrase ?? clause.slice(0, SHORT_GLOSS).replace(/ \S*$|.$/, '')).replace(/,$/, '')}…`;
 }
 
 function withoutBrackets(text: string): string {
+    if (!/[([]/.test(text)) {
+        return text;
+    }
     return text.replace(BRACKETED, ' ').replace(/\s+/g, ' ').replace(/ ,/g, ',').trim();
 }

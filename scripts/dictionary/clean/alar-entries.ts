@@ -19,6 +19,8 @@ export interface AlarSense {
     text: string;
     pos: PartOfSpeech | null;
     register: Register;
+    /** Which of its word's homographs it belongs to, from 0. */
+    homograph: number;
     /** Its place among its homograph's senses, from 0. */
     position: number;
     /** Reached through a cross-reference. */
@@ -31,6 +33,7 @@ export interface AlarEntry {
 }
 
 type Homograph = AlarArticle[1][number];
+type Sense = Omit<AlarSense, 'homograph'>;
 type Articles = Map<string, { headword: string; homographs: Homograph[] }>;
 
 /** By normalized headword. Articles that are left without a meaning are dropped. */
@@ -51,7 +54,9 @@ export function cleanAlar(
     }
     const entries = new Map<string, AlarEntry>();
     for (const [key, { headword, homographs }] of articles) {
-        const senses = homographs.flatMap((homograph) => sensesOf(homograph, articles, MAX_HOPS));
+        const senses = homographs.flatMap((article, homograph) =>
+            sensesOf(article, articles, MAX_HOPS).map((sense) => ({ ...sense, homograph })),
+        );
         if (senses.length > 0) {
             entries.set(key, { headword, senses: uniqueBy(senses, ({ text }) => text) });
         }
@@ -64,7 +69,7 @@ function repairKey(key: string): string {
     return tidyKannada(key.replace(/್\([^)]*\)/, '್').replace(/[()]|[\d.,;\s]+$/g, ''));
 }
 
-function sensesOf({ type, defs }: Homograph, articles: Articles, hopsLeft: number): AlarSense[] {
+function sensesOf({ type, defs }: Homograph, articles: Articles, hopsLeft: number): Sense[] {
     return defs.flatMap((definition, position) => {
         const reference = CROSS_REFERENCE.exec(definition);
         if (reference && (definition.trimStart().startsWith('=') || /^[\u0C80-\u0CFF]/.test(reference[1]))) {
@@ -75,7 +80,7 @@ function sensesOf({ type, defs }: Homograph, articles: Articles, hopsLeft: numbe
     });
 }
 
-function follow(reference: RegExpExecArray, type: string, articles: Articles, hopsLeft: number): AlarSense[] {
+function follow(reference: RegExpExecArray, type: string, articles: Articles, hopsLeft: number): Sense[] {
     const [, word, homographNumber, senseNumbers = ''] = reference;
     const all = articles.get(normalizeText(tidyKannada(word)))?.homographs ?? [];
     const homograph = all[Number(homographNumber) - 1] ?? all.find((other) => other.type === type) ?? all[0];

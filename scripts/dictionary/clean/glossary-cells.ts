@@ -13,7 +13,7 @@ const SEPARATOR = /[;,:]|[\d೧-೯]+\s*[.):]|\s\d\s|\s[-–]\s.*/;
 const OR = /\s*\/\s*| (?:ಯಾ|ಅಥವಾ) /;
 const ENGLISH_TERM = /^[a-z]+(?:(?:[ -]|'s? ?)[a-z]+)*$/i;
 
-/** The English words of a cell. `isTerm` tells "Forest, reserved" from the synonyms "Lucerne, Alfalfa". */
+/** The English words of a cell. `areSynonyms` tells "Ovum, ova" from an index's "Forest, reserved". */
 export function splitEnglishCell(cell: string, areSynonyms: (a: string, b: string) => boolean): string[] {
     const text = cell
         .normalize('NFD')
@@ -64,7 +64,7 @@ function expandAlternatives(parts: string[]): string[] {
     const first = parts[0].split(' ');
     const last = parts[parts.length - 1].split(' ');
     if (parts.length === 1 || (first.length > 1 && last.length > 1)) {
-        return parts.length === 2 && first.length !== last.length ? parts.slice(0, 0) : parts;
+        return parts.length === 2 && first.length !== last.length ? [] : parts;
     }
     const choices = [first[first.length - 1], ...parts.slice(1, -1), last[0]];
     return choices.map((choice) => [...first.slice(0, -1), choice, ...last.slice(1)].join(' '));

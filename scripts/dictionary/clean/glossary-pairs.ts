@@ -1,18 +1,19 @@
 // Turns the glossaries' rows into pairs that are spelled right in both languages.
 
 import { normalizeText } from '@/language/normalize';
-import { type PartOfSpeech, PARTS_OF_SPEECH } from '@/models/entry';
 
-import { groupBy, sortByScore } from '../collections';
-import { inflectedFrom, isWordOrTerm } from '../english/headwords';
+import { groupBy, increase, sortByScore } from '../collections';
+import { hasShapeOfTerm, inflectedFrom, isWordOrTerm } from '../english/headwords';
 import type { EnglishLexicon } from '../english/lexicon';
 import { createTermSpeller } from '../english/typos';
 import type { KannadaLexicon } from '../kannada/lexicon';
-import { createKannadaSpeller } from '../kannada/typos';
+import { createKannadaSpeller, type KannadaSpeller } from '../kannada/typos';
 import type { GlossaryPair } from '../pairs';
 import type { GlossaryRow } from '../sources/read-sources';
-import { splitEnglishCell, splitKannadaCell } from './glossary-cells';
-import { countWords } from './kannada-text';
+import { splitRows } from './glossary-rows';
+
+/** A glossary with a smaller share of terms of its own is a retyped copy of others. */
+const LEAST_OWN_SHARE = 0.06;
 
 export function cleanGlossaries(
     rows: readonly GlossaryRow[],
@@ -21,88 +22,75 @@ export function cleanGlossaries(
     speciesWords: ReadonlySet<string>,
 ): GlossaryPair[] {
     const kannadaSpeller = createKannadaSpeller(kannada);
-    const raw = splitRows(rows, english).map((pair) => ({
-        ...pair,
-        kannada: kannadaSpeller.correct(pair.kannada),
-    }));
+    const raw = splitRows(rows, english);
+    raw.forEach((pair) => (pair.kannada = kannadaSpeller.correct(pair.kannada)));
+
     const spellTerm = createTermSpeller(english, raw, speciesWords);
-    const pairs = raw.flatMap((pair) => {
+    const spelled = raw.flatMap((pair) => {
         const term = spellTerm(pair.english);
         return term !== undefined && isWordOrTerm(english, term)
-            ? uninflect({ ...pair, english: term }, english, kannada)
+            ? toSingular({ ...pair, english: term }, english, kannada)
             : [];
     });
 
-    for (const translations of groupBy(pairs, (pair) => pair.english).values()) {
-        const uses = groupBy(translations, (pair) => pair.kannada);
-        const rivals = sortByScore(uses.keys(), (meaning) => {
-            const key = normalizeText(meaning);
-            const attested = key.split(' ').every(kannadaSpeller.isAttested);
-            return (
-                (kannada.words.has(key) ? 200 : 0) + (attested ? 100 : 0) + (uses.get(meaning)?.length ?? 0)
-            );
-        });
-        for (const [meaning, sharing] of uses) {
-            const twin = kannadaSpeller.findTwin(meaning, rivals);
-            sharing.forEach((pair) => (pair.kannada = twin ?? meaning));
-        }
-    }
-    return pairs;
+    const byTerm = groupBy(spelled, (pair) => pair.english);
+    const doubtful = findDoubtfulTerms(byTerm, english);
+    byTerm.forEach((translations) => foldMisspellings(translations, kannada, kannadaSpeller));
+    return spelled.filter((pair) => !doubtful.has(pair.english));
 }
 
-function splitRows(rows: readonly GlossaryRow[], english: EnglishLexicon): GlossaryPair[] {
-    const byEnglish = groupBy(rows, (row) => normalizeText(row.english));
-    const isGiven = (term: string): boolean => byEnglish.has(term) || english.isLemma(term);
-
-    /** An index lists "Forest, reserved" under its noun. Other commas part synonyms. */
-    function areSynonyms(first: string, second: string): boolean {
-        const [a, b] = [first, second].map(normalizeText);
-        if (isGiven(`${b} ${a}`) || b === 'to') {
-            return false;
-        }
-        const shareWord = a.split(' ').some((word) => b.split(' ').includes(word));
-        return (
-            shareWord ||
-            a.slice(0, 4) === b.slice(0, 4) ||
-            (/^[A-Z]/.test(second) && countWords(a) > 1 && countWords(b) > 1)
-        );
-    }
-
-    return rows.flatMap(({ glossary, english: cell, kannada, grammar }) =>
-        splitEnglishCell(cell, areSynonyms)
-            .filter((term) => !isAbbreviation(term, english))
-            .flatMap((term) =>
-                splitKannadaCell(kannada, countWords(term)).map((meaning, position) => ({
-                    english: normalizeText(term),
-                    kannada: meaning,
-                    glossary,
-                    position,
-                    pos: toPartOfSpeech(grammar),
-                })),
-            ),
-    );
-}
-
-/** "WHO" and "RAM" would lend their meanings to who and ram. */
-function isAbbreviation(term: string, english: EnglishLexicon): boolean {
-    return /^[A-Z]{1,4}$/.test(term) && english.spell(term.toLowerCase()) !== term;
-}
-
-/** A plural's meaning serves the singular if it is plural too. Other inflections' meanings don't fit. */
-function uninflect(pair: GlossaryPair, english: EnglishLexicon, kannada: KannadaLexicon): GlossaryPair[] {
-    const base = inflectedFrom(english, pair.english);
+/** A plural's meaning serves the singular, once it is singular too. */
+function toSingular(pair: GlossaryPair, english: EnglishLexicon, kannada: KannadaLexicon): GlossaryPair[] {
+    const base = pair.english.endsWith('s') ? inflectedFrom(english, pair.english) : undefined;
     if (base === undefined) {
         return [pair];
     }
-    const singular = pair.kannada.replace(/\u200C?ಗಳು$/, '');
-    const fits =
-        pair.english.endsWith('s') &&
-        (singular !== pair.kannada || kannada.words.has(normalizeText(singular)));
-    return fits && singular !== ''
-        ? [{ ...pair, english: base, kannada: singular.trim(), position: pair.position + 1 }]
-        : [];
+    const singular = pair.kannada.replace(/(?<=.)\u200C?ಗಳು$/, '').trim();
+    const fits = singular !== pair.kannada || kannada.words.has(normalizeText(singular));
+    return fits ? [{ ...pair, english: base, kannada: singular, position: pair.position + 1 }] : [];
 }
 
-function toPartOfSpeech(grammar: string): PartOfSpeech | null {
-    return PARTS_OF_SPEECH.find((pos) => pos === grammar.trim()) ?? null;
+/** Phrases that one glossary alone gives, where it is a copy that slipped or the words are out of order. */
+function findDoubtfulTerms(
+    byTerm: ReadonlyMap<string, GlossaryPair[]>,
+    english: EnglishLexicon,
+): Set<string> {
+    const sizes = new Map<string, number>();
+    const loneTerms: GlossaryPair[] = [];
+    for (const [term, pairs] of byTerm) {
+        const glossaries = new Set(pairs.map(({ glossary }) => glossary));
+        glossaries.forEach((glossary) => increase(sizes, glossary));
+        if (glossaries.size === 1 && !english.isLemma(term) && !english.words.has(term)) {
+            loneTerms.push(pairs[0]);
+        }
+    }
+    const doubtful = [...groupBy(loneTerms, ({ glossary }) => glossary)].flatMap(([glossary, pairs]) => {
+        const isCopy = pairs.length < LEAST_OWN_SHARE * (sizes.get(glossary) ?? 0);
+        return pairs.map((pair) => pair.english).filter((term) => isCopy || !hasShapeOfTerm(english, term));
+    });
+    return new Set(doubtful);
+}
+
+/** Among one term's translations, a slip gives way to its better-known twin. */
+function foldMisspellings(
+    translations: GlossaryPair[],
+    { words }: KannadaLexicon,
+    speller: KannadaSpeller,
+): void {
+    const uses = groupBy(translations, (pair) => pair.kannada);
+    if (uses.size === 1) {
+        return;
+    }
+    const rivals = sortByScore(uses.keys(), (meaning) => {
+        const key = normalizeText(meaning);
+        return (
+            (words.has(key) ? 200 : 0) +
+            (speller.isAttested(key) ? 100 : 0) +
+            (uses.get(meaning)?.length ?? 0)
+        );
+    });
+    for (const [meaning, pairs] of uses) {
+        const twin = speller.findTwin(meaning, rivals);
+        pairs.forEach((pair) => (pair.kannada = twin));
+    }
 }

@@ -6,6 +6,7 @@ import type { EnglishLexicon } from './lexicon';
 /** Roughly the share of a word's uses that one of its inflections has. */
 const SHARE_OF_ONE_FORM = 0.2;
 const LEAST_CORE_SHARE = 0.3;
+const CONTRACTED_SHARE = 0.2;
 const NAME_SHARE = 0.05;
 /** The most that each use in WordNet's tagged text can stand for. The commonest words are all core. */
 const MOST_PER_TAGGED_USE = 5000;
@@ -27,7 +28,7 @@ export function countEnglish(lexicon: EnglishLexicon, headwords: ReadonlySet<str
     }
     const counted = new Map<string, number>();
     for (const word of headwords) {
-        const count = totals.get(word) ?? countOfPieces(lexicon, word);
+        const count = Math.max(totals.get(word) ?? 0, countOfPieces(lexicon, word));
         // Readers of either spelling meet the word as often.
         const other = totals.get(lexicon.otherSpelling.get(word) ?? '') ?? 0;
         if (count + other > 0) {
@@ -51,8 +52,14 @@ function shareKept(lexicon: EnglishLexicon, form: string, base: string | undefin
 }
 
 /** The lists split "don't" at its apostrophe, and know "e-mail" as "email". */
-function countOfPieces(lexicon: EnglishLexicon, word: string): number {
-    return word.includes('-') ? (lexicon.counts.get(word.replaceAll('-', '')) ?? 0) : 0;
+function countOfPieces({ counts, isCore }: EnglishLexicon, word: string): number {
+    if (!word.includes("'") || word.includes(' ') || !isCore(word)) {
+        return word.includes('-') ? (counts.get(word.replaceAll('-', '')) ?? 0) : 0;
+    }
+    const pieces = word.split("'");
+    const rarest = Math.min(...pieces.map((piece) => counts.get(piece) ?? 0));
+    // "didn" is only ever "didn't", but "can" is mostly itself.
+    return isCore(pieces[0]) ? rarest * CONTRACTED_SHARE : rarest;
 }
 
 /** "haven" is counted for "haven't", and "harry" for Harry. */

@@ -1,22 +1,74 @@
 // Decides which English headword each of the sources' words and terms belongs under.
 
-import { groupBy, memoize, sortByScore } from '../collections';
+import { countWords } from '../clean/kannada-text';
+import { increase, memoize, sortByScore } from '../collections';
+import type { Pair, PairTable } from '../pairs';
 import type { EnglishLexicon } from './lexicon';
+import { isListed } from './typos';
 
+const MAX_TERM_WORDS = 4;
 /** Words that make a phrase a sentence or an office formula: "please appear in person". */
-const SENTENCE_WORD =
-    /\b(?:i|we|you|he|she|it|they|me|us|him|them|my|our|your|his|her|its|their|this|that|these|those|which|who|is|are|was|were|been|has|have|had|may|shall|should|please|kindly|etc|other|any|such|or|if)\b/;
-const LOOSE_END = /^(?:and|the|a|an)\b|\b(?:and|the|a|an)$|(?:^| )[b-hj-z]$/;
+const SENTENCE_WORDS = new Set(
+    (
+        'i we you he she it they me us him them my our your his her its their this that these those which who ' +
+        'is are was were been has have had may shall should please kindly etc other any such or if not so'
+    ).split(' '),
+);
+const LOOSE_END = /^(?:and|the|an?) | (?:and|the|an?)$/;
+
+/** Each English headword with its pairs. British and American spellings share theirs. */
+export function chooseEnglishHeadwords(
+    lexicon: EnglishLexicon,
+    { byEnglish }: PairTable,
+): Map<string, Pair[]> {
+    const headwords = new Map<string, Pair[]>();
+    for (const [word, pairs] of byEnglish) {
+        // The Kannada core list may explain a word by a phrase, which is no headword for that.
+        const isExplanation =
+            !lexicon.isLemma(word) && pairs.every((pair) => pair.glossaries.length === 0 && pair.alar === 0);
+        // "parboiled" stays while no source gives "parboil".
+        const base = inflectedFrom(lexicon, word);
+        if (isExplanation || !isWordOrTerm(lexicon, word) || (base !== undefined && byEnglish.has(base))) {
+            continue;
+        }
+        const other = lexicon.otherSpelling.get(word);
+        const others = other === undefined ? [] : (byEnglish.get(other) ?? []);
+        headwords.set(word, [...pairs, ...others]);
+        if (other !== undefined && others.length === 0) {
+            headwords.set(other, pairs);
+        }
+    }
+    return headwords;
+}
 
 /** Whether `text` could head an entry: no sentence, fragment or pair of loose letters. */
 export function isWordOrTerm(lexicon: EnglishLexicon, text: string): boolean {
-    if (lexicon.isCore(text)) {
+    if (countWords(text) > MAX_TERM_WORDS || text.length <= 2) {
+        return lexicon.isCore(text) && text.length <= 2;
+    }
+    if (lexicon.isLemma(text) || !text.includes(' ')) {
         return true;
     }
-    if (!/[ -]/.test(text)) {
-        return text.length > 2;
+    return !LOOSE_END.test(text) && !text.split(' ').some((word) => SENTENCE_WORDS.has(word));
+}
+
+/** False for an index's "complementation genetic", a heading's "suits and prosecutions", an order's "file immediately". */
+export function hasShapeOfTerm(lexicon: EnglishLexicon, text: string): boolean {
+    const words = text.split(' ');
+    if (words.length === 1) {
+        return true;
     }
-    return lexicon.isLemma(text) || !(SENTENCE_WORD.test(text) || LOOSE_END.test(text));
+    const [first, last] = [words[0], words[words.length - 1]];
+    const lastParts = lexicon.partsOfSpeech(last);
+    const endsInModifier = last.endsWith('ly')
+        ? lastParts[0] === 'adverb'
+        : lastParts[0] === 'adjective' &&
+          words.length === 2 &&
+          !/(?:ed|en|ing)$/.test(last) &&
+          !lastParts.includes('noun');
+    const opensWithParticiple =
+        first.endsWith('ed') && lexicon.partsOfSpeech(words[1]).includes('preposition');
+    return !words.includes('and') && !endsInModifier && !opensWithParticiple;
 }
 
 /** The word that `text` is only an inflection of: "studies", but not "building" or "scissors". */
@@ -38,31 +90,46 @@ export function inflectedFrom(lexicon: EnglishLexicon, text: string): string | u
  * `uses` has a term once for each time that a source gives it.
  */
 export function createUnifier(lexicon: EnglishLexicon, uses: readonly string[]): (term: string) => string {
-    const useCounts = groupBy(uses, (term) => term);
-    const letters = (term: string): string =>
-        term.replace(/[a-z]+/g, (word) => firstSpelling(lexicon, word)).replace(/[ '-]/g, '');
-    const standing = (term: string): number =>
-        (lexicon.isCore(term) ? 2000 : 0) +
-        (lexicon.isLemma(term) || lexicon.words.has(term) ? 1000 : 0) -
-        (/^[a-z]+$/.test(term) && !lexicon.words.has(term) && !lexicon.rareWords.has(term) ? 1000 : 0) +
-        (useCounts.get(term)?.length ?? 0);
-    const forms = groupBy(sortByScore(useCounts.keys(), standing), letters);
+    const useCounts = new Map<string, number>();
+    uses.forEach((term) => increase(useCounts, term));
 
+    function standing(term: string): number {
+        const isRunTogether = /^[a-z]+$/.test(term) && !isListed(lexicon, term);
+        const rank =
+            Number(lexicon.isCore(term)) +
+            Number(lexicon.isLemma(term) || lexicon.words.has(term)) -
+            Number(isRunTogether);
+        return rank * uses.length + (useCounts.get(term) ?? 0);
+    }
+
+    function lettersOf(term: string): string {
+        return term.replace(/[a-z]+/g, (word) => eitherSpelling(lexicon, word)).replace(/[ '-]/g, '');
+    }
+
+    // The best form is set last.
+    const best = new Map(
+        sortByScore(useCounts.keys(), standing)
+            .reverse()
+            .map((term) => [lettersOf(term), term]),
+    );
     return memoize((term) => {
-        const isEstablished = lexicon.isCore(term) || (lexicon.isLemma(term) && !term.includes('-'));
-        if (isEstablished || lexicon.words.has(term)) {
-            return term; // "set up" is not "setup"
+        // "set up" is not "setup".
+        if (
+            lexicon.isCore(term) ||
+            lexicon.words.has(term) ||
+            (lexicon.isLemma(term) && !term.includes('-'))
+        ) {
+            return term;
         }
-        const singulars =
-            /[ -]/.test(term) && term.endsWith('s')
-                ? [term.slice(0, -1), term.replace(/ies$/, 'y'), term.replace(/es$/, '')]
-                : [];
-        const group = [...singulars, term].map((form) => forms.get(letters(form))).find(Boolean);
-        return group?.[0] ?? term;
+        const singulars = /[ -].*s$/.test(term)
+            ? [term.slice(0, -1), term.replace(/ies$/, 'y'), term.replace(/es$/, '')]
+            : [];
+        return [...singulars, term].map((form) => best.get(lettersOf(form))).find(Boolean) ?? term;
     });
 }
 
-function firstSpelling(lexicon: EnglishLexicon, word: string): string {
-    const other = lexicon.otherSpelling.get(word);
+/** The same for "colour" and "color". */
+export function eitherSpelling({ otherSpelling }: EnglishLexicon, word: string): string {
+    const other = otherSpelling.get(word);
     return other !== undefined && other < word ? other : word;
 }

@@ -9,6 +9,7 @@ import type { CoreLine } from '../sources/core-list';
 import { type Counts, readSpokenEnglish } from '../sources/word-counts';
 import { readScowl, readWideList } from '../sources/word-lists';
 import { readWordNet, type WordNetLemma } from '../sources/wordnet';
+import { isSpeciesName } from './species';
 import { pairSpellings } from './spelling-variants';
 
 /** Every method takes normalized text. */
@@ -26,6 +27,7 @@ export interface EnglishLexicon {
     /** Whether WordNet or the core list has it as a word or term in its own right. */
     isLemma(word: string): boolean;
     isMostlyName(word: string): boolean;
+    isSpecies(term: string): boolean;
     partsOfSpeech(word: string): PartOfSpeech[];
     basesOf(word: string): string[];
     /** With its capitals. */
@@ -55,16 +57,30 @@ export function loadEnglishLexicon(coreLines: readonly CoreLine[], written: Coun
     function spell(word: string): string {
         const spellings = core.get(word)?.map((line) => line.word);
         if (spellings) {
-            return spellings[0];
+            return spellings.includes(word) ? word : spellings[0];
         }
         if (lowerCase.has(word)) {
             return word;
         }
+        if (isSpecies(word)) {
+            return word[0].toUpperCase() + word.slice(1);
+        }
         return wordNet.get(word)?.spelling ?? word.replace(/[^ -]+/g, spellPart);
     }
 
+    /** The "co" of "co-tenancy" is not WordNet's "CO". */
     function spellPart(part: string): string {
-        return lowerCase.has(part) ? part : (core.get(part)?.[0].word ?? wordNet.get(part)?.spelling ?? part);
+        const listed =
+            core.get(part)?.[0].word ?? (part.length > 3 ? wordNet.get(part)?.spelling : undefined);
+        return lowerCase.has(part) ? part : (listed ?? part);
+    }
+
+    function isSpecies(term: string): boolean {
+        return isSpeciesName(
+            term,
+            (word) => lowerCase.has(word) || core.has(word),
+            (word) => wordNet.has(`genus ${word}`),
+        );
     }
 
     return {
@@ -76,6 +92,7 @@ export function loadEnglishLexicon(coreLines: readonly CoreLine[], written: Coun
         isCore: (word) => core.has(word),
         isLemma: (word) => core.has(word) || wordNet.has(word),
         isMostlyName: (word) => spoken.capitalized.has(word) && spell(word) === word,
+        isSpecies,
         partsOfSpeech,
         // The form's own count is left out, so that "united" is still a form of "unite".
         basesOf: memoize((word) =>

@@ -1,46 +1,82 @@
-// Decides which of the Kannada meanings are headwords too.
+// Decides which Kannada words are headwords: all of Alar's and ours, and the glossaries' sound ones.
 
 import { countWords } from '../clean/kannada-text';
-import type { Pair } from '../pairs';
-import type { KannadaLexicon } from './lexicon';
+import { isTransliteration } from '../clean/transliteration';
+import type { Pair, PairTable } from '../pairs';
+import type { KannadaLexicon, KannadaWord } from './lexicon';
 
-const MAX_TERM_WORDS = 3;
+const MAX_WORDS = 4;
+const MAX_GLOSSARY_WORDS = 3;
 const SHORTEST_PART = 3;
-/** Participles, datives and conjunctions, which make a phrase an explanation: ಕೂಸು ಹೆರುವ. */
-const EXPLAINING_WORD = /(?:ುವ|ಿದ|ಾದ|ಾಗಿ|ನ್ನು|ಲ್ಲಿ|ಿಂದ|ಕ್ಕೆ|ಿಗೆ|ುಳ್ಳ|ಲ್ಲದ|ಗಳ|ಗಳು|ುವುದು|ವಿಕೆ|ಮತ್ತು|ಒಂದು|ಬಗೆಯ)(?: |$)/;
+/** Participles, case endings and conjunctions, which make a phrase an explanation: ಕೂಸು ಹೆರುವ. */
+const EXPLAINING_WORD = /(?:ುವ|ಿದ|ಾದ|ಾಗಿ|ನ್ನು|ಲ್ಲಿ|ಿಂದ|ಕ್ಕೆ|ಿಗೆ|ುಳ್ಳ|ಲ್ಲದ|ಗಳ|ಗಳು|ುವುದು|ಮತ್ತು|ಒಂದು|ಬಗೆಯ)(?: |$)/;
 
-/** `pairs` are all that have `word`, which is normalized, as their Kannada. */
-export function isKannadaHeadword(lexicon: KannadaLexicon, word: string, pairs: readonly Pair[]): boolean {
-    const known = lexicon.words.get(word);
-    if (known) {
-        return countWords(word) <= 4;
-    }
-    if (lexicon.basesOf(word).length > 0) {
-        return false;
-    }
-    const glossaries = Math.max(...pairs.map((pair) => pair.glossaries.size));
-    if (/[ -]/.test(word)) {
-        const parts = word.split(/[ -]/);
-        return (
-            glossaries >= 2 &&
-            parts.length <= MAX_TERM_WORDS &&
-            !EXPLAINING_WORD.test(word) &&
-            parts.every(
-                (part) =>
-                    part.length >= SHORTEST_PART && (lexicon.words.has(part) || lexicon.counts.has(part)),
-            ) &&
-            lexicon.words.has(parts[parts.length - 1])
+export interface KannadaHeadword extends KannadaWord {
+    /** Two sources agree on one of its meanings. */
+    confirmed: boolean;
+    /** Alar's ಬಂದ is a tree and its ಮಾಡಿ a cart, but in running text they are "came" and "having done". */
+    rareHomograph: boolean;
+}
+
+/** By normalized word. */
+export function chooseKannadaHeadwords(
+    lexicon: KannadaLexicon,
+    { byKannada }: PairTable,
+): Map<string, KannadaHeadword> {
+    const headwords = new Map<string, KannadaHeadword>();
+    for (const [word, known] of lexicon.words) {
+        const confirmed = (byKannada.get(word) ?? []).some(
+            ({ alar, glossaries }) => alar > 0 && glossaries.length > 0,
         );
+        const rareHomograph =
+            !known.core &&
+            !confirmed &&
+            lexicon.counts.has(word) &&
+            lexicon.words.get(lexicon.basesOf(word)[0])?.core === true;
+        if (countWords(word) <= MAX_WORDS) {
+            headwords.set(word, { ...known, confirmed, rareHomograph });
+        }
     }
-    if (word.length <= SHORTEST_PART || EXPLAINING_WORD.test(word.replace(/ವಿಕೆ$/, ''))) {
+    for (const [word, pairs] of byKannada) {
+        if (!lexicon.words.has(word) && isSound(lexicon, word, pairs) && lexicon.basesOf(word).length === 0) {
+            headwords.set(word, {
+                spelling: pairs[0].kannadaSpelling,
+                core: false,
+                frequency: lexicon.counts.get(word) ?? 0,
+                partsOfSpeech: [],
+                confirmed: pairs.some(({ glossaries }) => glossaries.length >= 3),
+                rareHomograph: false,
+            });
+        }
+    }
+    return headwords;
+}
+
+/** Whether a meaning that only glossaries give is a word or term in use, and no slip or explanation. */
+function isSound(lexicon: KannadaLexicon, text: string, pairs: readonly Pair[]): boolean {
+    const { words, counts } = lexicon;
+    const parts = text.split(/[ -]/);
+    if (text.length <= SHORTEST_PART || EXPLAINING_WORD.test(text)) {
         return false;
     }
-    return lexicon.counts.has(word) || (glossaries >= 2 && isCompound(lexicon, word));
+    const isRepeated = pairs.some(({ glossaries }) => glossaries.length >= 2);
+    if (parts.length === 1) {
+        return counts.has(text) || (isRepeated && isCompound(lexicon, text));
+    }
+    return (
+        isRepeated &&
+        parts.length <= MAX_GLOSSARY_WORDS &&
+        parts.every((part) => part.length >= SHORTEST_PART && (words.has(part) || counts.has(part))) &&
+        words.has(parts[parts.length - 1]) &&
+        !pairs.some(({ english }) => isTransliteration(english, text))
+    );
 }
 
 /** Two words that are each in use: ಜೇನು and ಗೂಡು. */
 function isCompound({ words, counts }: KannadaLexicon, word: string): boolean {
-    const isPart = (part: string): boolean =>
-        part.length >= SHORTEST_PART && words.has(part) && counts.has(part);
-    return [...word].some((_, index) => isPart(word.slice(0, index)) && isPart(word.slice(index)));
+    return [...word].some((_, index) =>
+        [word.slice(0, index), word.slice(index)].every(
+            (part) => part.length >= SHORTEST_PART && words.has(part) && counts.has(part),
+        ),
+    );
 }

@@ -7,31 +7,10 @@ import { normalizeText } from '@/language/normalize';
 import { groupBy, memoize, sortByScore } from '../collections';
 import type { KannadaLexicon } from './lexicon';
 
-/** What typists confuse because it sounds alike: aspiration, length, doubling, ಳ and ಲ, the sibilants. */
-const SAME_SOUNDS = [
-    'ಕಖ',
-    'ಗಘ',
-    'ಚಛ',
-    'ಜಝ',
-    'ಟಠ',
-    'ಡಢ',
-    'ತಥ',
-    'ದಧ',
-    'ಪಫ',
-    'ಬಭ',
-    'ಸಶಷ',
-    'ಲಳ',
-    'ನಣ',
-    'ಿೀ',
-    'ುೂ',
-    'ೆೇ',
-    'ೊೋ',
-    'ಇಈ',
-    'ಉಊ',
-    'ಎಏ',
-    'ಒಓ',
-];
-const SOUND = new Map(SAME_SOUNDS.flatMap((letters) => [...letters].map((letter) => [letter, letters[0]])));
+/** What typists confuse because it sounds alike: aspiration, vowel length, ಳ and ಲ, the sibilants. */
+const SAME_SOUNDS = 'ಕಖ ಗಘ ಚಛ ಜಝ ಟಠ ಡಢ ತಥ ದಧ ಪಫ ಬಭ ಸಶಷ ಲಳ ನಣ ಿೀ ುೂ ೆೇ ೊೋ ಇಈ ಉಊ ಎಏ ಒಓ'.split(' ');
+const SOUND = new Map(SAME_SOUNDS.flatMap(([first, ...others]) => others.map((letter) => [letter, first])));
+const CONFUSED = new RegExp(`[${[...SOUND.keys()].join('')} -]`, 'g');
 /** A misspelling is far rarer than its word, though it can be common: ಅಭಿವೃದ್ದಿ. */
 const TIMES_COMMONER = 5;
 /** Shorter words that sound alike are mostly different words. */
@@ -40,60 +19,60 @@ const SHORTEST_CORRECTED = 5;
 export interface KannadaSpeller {
     /** Corrects each word, and closes up ದಾರಿ ದೀಪ where the dictionary writes it as one. */
     correct(meaning: string): string;
-    /** The one of `rivals`, which translate the same word, that `meaning` is a slip for. */
-    findTwin(meaning: string, rivals: readonly string[]): string | undefined;
-    /** Whether normalized `word` is a known word, a form of one, or in the corpus. */
-    isAttested(word: string): boolean;
+    /** The first of `rivals`, which translate the same term, that is `meaning` or what it is a slip for. */
+    findTwin(meaning: string, rivals: readonly string[]): string;
+    /** Whether each word of normalized `text` is known, a form of a known one, or in the corpus. */
+    isAttested(text: string): boolean;
 }
 
 export function createKannadaSpeller({ words, counts, basesOf }: KannadaLexicon): KannadaSpeller {
-    const useOf = (word: string): number =>
-        (words.get(word)?.frequency ?? counts.get(word) ?? 0) + (words.has(word) ? 1 : 0);
     const bySound = groupBy(words.keys(), soundOf);
-    const isAttested = (word: string): boolean =>
-        words.has(word) || counts.has(word) || basesOf(word).length > 0;
+    const describe = memoize((text) => ({ key: normalizeText(text), sound: soundOf(normalizeText(text)) }));
+
+    function isAttested(text: string): boolean {
+        return text
+            .split(' ')
+            .every((word) => words.has(word) || counts.has(word) || basesOf(word).length > 0);
+    }
 
     const correctWord = memoize((word) => {
         const key = normalizeText(word);
-        if (words.has(key) || key.length < SHORTEST_CORRECTED || basesOf(key).length > 0) {
+        if (words.has(key) || key.length < SHORTEST_CORRECTED) {
             return word;
         }
-        // A last ಾ or ಿ may be a compound's joint, so the ending has to agree.
-        const alike = (bySound.get(soundOf(key)) ?? []).filter(
-            (other) => other.at(-1) === key.at(-1) || SOUND.has(key.slice(-1)),
-        );
-        const [best] = sortByScore(alike, useOf);
-        return best && useOf(best) > TIMES_COMMONER * useOf(key) ? (words.get(best)?.spelling ?? word) : word;
+        const alike = (bySound.get(soundOf(key)) ?? []).flatMap((other) => words.get(other) ?? []);
+        const [best] = sortByScore(alike, ({ frequency }) => frequency);
+        const isSlip =
+            best && best.frequency >= TIMES_COMMONER * (counts.get(key) ?? 0) && basesOf(key).length === 0;
+        return isSlip ? best.spelling : word;
     });
 
-    function correct(meaning: string): string {
+    const correct = memoize((meaning) => {
         const corrected = meaning.split(' ').map(correctWord).join(' ');
         const key = normalizeText(corrected);
         return (words.get(key) ?? words.get(key.replace(/[ -]/g, '')))?.spelling ?? corrected;
-    }
+    });
 
-    function findTwin(meaning: string, rivals: readonly string[]): string | undefined {
-        const key = normalizeText(meaning);
+    function findTwin(meaning: string, rivals: readonly string[]): string {
+        const { key, sound } = describe(meaning);
         if (words.has(key)) {
-            return undefined;
+            return meaning;
         }
-        const isDoubtful = key.length >= SHORTEST_CORRECTED && !key.split(' ').every(isAttested);
-        // `rivals` come best first, so the search ends at the meaning itself.
+        const isDoubtful = key.length >= SHORTEST_CORRECTED && !isAttested(key);
         const twin = rivals.find((rival) => {
-            const other = normalizeText(rival);
+            const other = describe(rival);
             return (
-                soundOf(other) === soundOf(key) ||
-                (isDoubtful && distance(key, other) === 1 && other.split(' ').every(isAttested))
+                other.sound === sound ||
+                (isDoubtful && distance(key, other.key) === 1 && isAttested(other.key))
             );
         });
-        return twin === meaning ? undefined : twin;
+        return twin ?? meaning;
     }
 
-    return { correct: memoize(correct), findTwin, isAttested };
+    return { correct, findTwin, isAttested };
 }
 
-const soundOf = memoize((text) =>
-    Array.from(text.replace(/[ -]/g, ''), (letter) => SOUND.get(letter) ?? letter)
-        .join('')
-        .replace(/(.)್\1/g, '$1'),
-);
+/** The same for spellings that differ only in confused letters, doubling and spaces. */
+function soundOf(text: string): string {
+    return text.replace(CONFUSED, (letter) => SOUND.get(letter) ?? '').replace(/(.)್\1/g, '$1');
+}
