@@ -19,7 +19,10 @@ test('each way of typing finds its word on the full dictionary', async ({ app, p
     }
 });
 
-test('a Kannada word typed in Latin letters shows above where the keyboard would be', async ({ app, page }) => {
+test('a Kannada word typed in Latin letters shows above where the keyboard would be', async ({
+    app,
+    page,
+}) => {
     await app.openOffline();
     await page.setViewportSize({ width: 360, height: 560 });
     await searchField(page).fill('neeru');

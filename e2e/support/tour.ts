@@ -28,13 +28,13 @@ export async function tour(
 ): Promise<void> {
     const runSql = await exposeSql(page);
 
-    async function visit(name: string, path: string, testId?: string): Promise<void> {
+    async function visit(name: string, path: string, shown: string): Promise<void> {
         await app.open(path);
-        await (testId ? page.getByTestId(testId) : page.getByRole('button').nth(1)).first().waitFor();
+        await page.locator(shown).first().waitFor();
         await look(name);
     }
 
-    await visit('search', '/', 'ad-banner');
+    await visit('search', '/', '[data-testid=ad-banner]');
     await runSql(RECORDS);
     for (const query of ['ರಾಷ್ಟ್', 'neeru']) {
         await page.getByRole('textbox').clear();
@@ -43,10 +43,10 @@ export async function tour(
         await suggestions(page).first().waitFor();
         await look(`search-${query}`);
     }
-    await visit('entry-en', '/entry?lang=en&word=hot');
-    await visit('entry-kn', '/entry?lang=kn&word=ಲಕ್ಷ್ಮಿ');
-    await visit('study', '/study', 'plan-row');
-    await visit('quiz-setup', '/quiz/setup');
+    await visit('entry-en', '/entry?lang=en&word=hot', '[aria-label*=hot]');
+    await visit('entry-kn', '/entry?lang=kn&word=ಲಕ್ಷ್ಮಿ', '[aria-label*=ಲಕ್ಷ್ಮಿ]');
+    await visit('study', '/study', '[data-testid=plan-row]');
+    await visit('quiz-setup', '/quiz/setup', '[role=radio]');
     await button(page, quiz[lang].start).click();
     for (let question = 0; question < 10; question++) {
         await page.getByTestId('quiz-option').first().click();
@@ -58,14 +58,14 @@ export async function tour(
     }
     await page.getByTestId('missed-word').first().waitFor();
     await look('quiz-result');
-    await visit('diary', '/diary', 'note-title');
-    await visit('note', '/note?id=a', 'candidate-bar');
+    await visit('diary', '/diary', '[data-testid=note-title]');
+    await visit('note', '/note?id=a', 'textarea');
     await choice(page, diary[lang].keyboard.layout).click();
     await page.getByTestId('candidate-bar').getByRole('button').first().waitFor();
     await look('note-layout');
     await button(page, diary[lang].delete).click();
     await button(page, common[lang].cancel).click({ trial: true });
     await look('note-delete');
-    await visit('settings', '/settings');
-    await visit('upgrade', '/upgrade');
+    await visit('settings', '/settings', '[role=radio]');
+    await visit('upgrade', '/upgrade', 'text=₹');
 }

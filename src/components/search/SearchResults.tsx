@@ -61,12 +61,11 @@ function KeyboardSpace(): ReactElement {
 
 export function SearchResults({ store, onOpen }: SearchResultsProps): ReactElement {
     const list = useRef<ScrollView>(null);
-    const scrolled = useRef(false);
 
     useEffect(
         () =>
             store.subscribe((state, before) => {
-                if (state.answer !== before.answer && scrolled.current) {
+                if (state.answer !== before.answer) {
                     list.current?.scrollTo({ y: 0, animated: false });
                 }
             }),
@@ -79,10 +78,6 @@ export function SearchResults({ store, onOpen }: SearchResultsProps): ReactEleme
             testID="search-results"
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode={DISMISS_MODE}
-            scrollEventThrottle={100}
-            onScroll={({ nativeEvent }) => {
-                scrolled.current = nativeEvent.contentOffset.y > 0;
-            }}
         >
             <View className="gap-3 px-4 pb-4 pt-1">
                 <StarterNotice />

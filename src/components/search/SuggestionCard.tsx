@@ -1,10 +1,11 @@
 // One suggested word. Its headword keeps the typed part bold.
 
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, type View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Chip } from '@/components/ui/Chip';
 import { WordCard } from '@/components/ui/WordCard';
 import type { WordKey } from '@/models/entry';
 import { splitTypedPart } from '@/search/typed-part';
@@ -42,6 +43,25 @@ export function SuggestionCard({
             word={entry}
             emphasis={typed}
             tag={isBaseForm ? t('search.baseForm') : undefined}
+            highlighted={highlighted}
+            onPress={() => onOpen(entry)}
+        />
+    );
+}
+
+/** For a row that starts out of sight: it is drawn just after the rows in sight have been painted. */
+export function LateSuggestionCard(props: SuggestionCardProps): ReactElement | null {
+    const late = useDeferredValue<SuggestionCardProps | null>(props, null);
+    return late && <SuggestionCard {...late} />;
+}
+
+/** The headword alone, where there is no room for a card. */
+export function SuggestionChip({ store, entry, onOpen }: SuggestionCardProps): ReactElement {
+    const highlighted = useStore(store, (state) => state.highlighted === entry);
+    return (
+        <Chip
+            testID="suggestion"
+            label={entry.headword}
             highlighted={highlighted}
             onPress={() => onOpen(entry)}
         />

@@ -2,16 +2,20 @@
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import type { WordKey } from '@/models/entry';
 import type { Suggestions } from '@/models/suggestions';
 import type { SearchStore } from '@/stores/search';
-import type { Section } from '@/utils/suggestion-sections';
+import { wordsOf, type Section } from '@/utils/suggestion-sections';
 
-import { SuggestionCard } from './SuggestionCard';
+import { LateSuggestionCard, SuggestionCard, SuggestionChip } from './SuggestionCard';
+
+/** The least that a card with its gap takes, and that the header, field, pills and tabs take. */
+const CARD_HEIGHT = 74;
+const FRAME_HEIGHT = 240;
 
 interface SuggestionListProps {
     store: SearchStore;
@@ -22,6 +26,8 @@ interface SuggestionListProps {
 
 export function SuggestionList({ store, answer, sections, onOpen }: SuggestionListProps): ReactElement {
     const { t } = useTranslation();
+    const rowsInSight = Math.ceil((useWindowDimensions().height - FRAME_HEIGHT) / CARD_HEIGHT);
+    const inSight = wordsOf(sections).slice(0, rowsInSight);
     return (
         <View className="gap-3">
             {answer.status === 'no-match' && (
@@ -30,22 +36,36 @@ export function SuggestionList({ store, answer, sections, onOpen }: SuggestionLi
                 </AppText>
             )}
             {/* Keyed by place, so that a new answer rewrites the rows and does not build them again. */}
-            {sections.map(({ kind, rows }, sectionPlace) => (
-                <View key={sectionPlace} testID={`section-${kind}`} className="gap-1.5">
-                    <SectionHeading>
-                        {kind === 'found' ? t(`search.searched.${answer.lang}`) : t(`search.section.${kind}`)}
-                    </SectionHeading>
-                    {rows.map((row, place) => (
-                        <SuggestionCard
-                            key={place}
-                            {...row}
-                            store={store}
-                            query={answer.query}
-                            onOpen={onOpen}
-                        />
-                    ))}
-                </View>
-            ))}
+            {sections.map(({ kind, rows }, sectionPlace) => {
+                // As cards, five English guesses at "neeru" would push ನೀರು under the keyboard.
+                const asChips = kind === 'near' && sections.length > 1;
+                return (
+                    <View key={sectionPlace} testID={`section-${kind}`} className="gap-1.5">
+                        <SectionHeading>
+                            {kind === 'found'
+                                ? t(`search.searched.${answer.lang}`)
+                                : t(`search.section.${kind}`)}
+                        </SectionHeading>
+                        <View className={asChips ? 'flex-row flex-wrap gap-1.5' : 'gap-1.5'}>
+                            {rows.map((row, place) => {
+                                const Card = inSight.includes(row.entry)
+                                    ? SuggestionCard
+                                    : LateSuggestionCard;
+                                const Row = asChips ? SuggestionChip : Card;
+                                return (
+                                    <Row
+                                        key={place}
+                                        {...row}
+                                        store={store}
+                                        query={answer.query}
+                                        onOpen={onOpen}
+                                    />
+                                );
+                            })}
+                        </View>
+                    </View>
+                );
+            })}
         </View>
     );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { usePalette } from '@/context/theme';
+import { hasKannada } from '@/language/kannada-script';
 import { fontFor } from '@/styles/fonts';
 
 import { Icon, type IconName } from './Icon';
@@ -12,7 +13,7 @@ import { IconButton } from './IconButton';
 
 // Android ignores `px-*` and `py-*` on an input, and iOS draws a single line too low if it has a line height.
 const INPUT = 'min-w-0 flex-1 pl-3 pr-3 text-ink web:outline-none';
-const ONE_LINE = 'min-h-12 pb-1.5 pt-1.5 text-[1.0625rem] web:text-ellipsis web:leading-[1.6]';
+const ONE_LINE = 'min-h-12 text-[1.0625rem] web:text-ellipsis web:leading-[1.6]';
 const MANY_LINES = 'type-word self-stretch pb-3 pt-3';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -49,6 +50,9 @@ export function TextField({
         input.current?.focus();
     }
 
+    const shown = props.value || placeholder;
+    // Noto Sans Kannada sets its letters high in the line.
+    const padding = hasKannada(shown) ? 'pb-1 pt-2' : 'pb-1.5 pt-1.5';
     const border = focused ? 'border-brand' : 'border-outline';
     return (
         <View className={`flex-row items-center rounded-field border bg-field ${border} ${className}`}>
@@ -72,8 +76,8 @@ export function TextField({
                     setFocused(false);
                     onBlur?.(event);
                 }}
-                className={`${INPUT} ${props.multiline ? MANY_LINES : ONE_LINE}`}
-                style={fontFor(props.value || placeholder)}
+                className={`${INPUT} ${props.multiline ? MANY_LINES : `${ONE_LINE} ${padding}`}`}
+                style={fontFor(shown)}
             />
             {clearable && props.value !== '' && (
                 <IconButton icon="close-circle" label={t('common.clear')} onPress={clear} />
