@@ -7,6 +7,8 @@ import type { EnglishLexicon } from './lexicon';
 import { isListed } from './typos';
 
 const MAX_TERM_WORDS = 4;
+/** In WordNet's tagged text. */
+const LEAST_USES_AS_ADJECTIVE = 2;
 /** Words that make a phrase a sentence or an office formula: "please appear in person". */
 const SENTENCE_WORDS = new Set(
     (
@@ -31,10 +33,10 @@ export function chooseEnglishHeadwords(
         if (isExplanation || !isWordOrTerm(lexicon, word) || (base !== undefined && byEnglish.has(base))) {
             continue;
         }
-        const other = lexicon.otherSpelling.get(word);
-        const others = other === undefined ? [] : (byEnglish.get(other) ?? []);
+        const other = word.replace(/[a-z]+/g, (part) => lexicon.otherSpelling.get(part) ?? part);
+        const others = other === word ? [] : (byEnglish.get(other) ?? []);
         headwords.set(word, [...pairs, ...others]);
-        if (other !== undefined && others.length === 0) {
+        if (others.length === 0) {
             headwords.set(other, pairs);
         }
     }
@@ -80,9 +82,12 @@ export function inflectedFrom(lexicon: EnglishLexicon, text: string): string | u
     if (base === undefined || !lexicon.isLemma(text)) {
         return base;
     }
-    // WordNet has "years" and "eyes" for their idioms, but the sources mean the plain plural.
-    const isPlainPlural = /[^s]s$/.test(text) && !text.endsWith('ics') && lexicon.isCore(base);
-    return isPlainPlural ? base : undefined;
+    // WordNet has "years" and "played" for their idioms, but the sources mean the plain form.
+    const { uses = 0, partsOfSpeech = [] } = lexicon.wordNet.get(text) ?? {};
+    const isPlural = /[^s]s$/.test(text) && !text.endsWith('ics');
+    const isParticiple =
+        text.endsWith('ed') && uses < LEAST_USES_AS_ADJECTIVE && partsOfSpeech.join() === 'adjective';
+    return (isPlural || isParticiple) && lexicon.isCore(base) ? base : undefined;
 }
 
 /**

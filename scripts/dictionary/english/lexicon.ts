@@ -12,6 +12,9 @@ import { readWordNet, type WordNetLemma } from '../sources/wordnet';
 import { isSpeciesName } from './species';
 import { pairSpellings } from './spelling-variants';
 
+/** The written counts lean to web pages: "search", "site", "service". */
+const SPOKEN_WEIGHT = 0.6;
+
 /** Every method takes normalized text. */
 export interface EnglishLexicon {
     wordNet: ReadonlyMap<string, WordNetLemma>;
@@ -110,6 +113,9 @@ function blend(written: Counts, spoken: Counts): Counts {
     const rootOf = (counts: Counts, word: string): number => Math.sqrt(counts.get(word) ?? 0);
     const forms = new Set([...written.keys(), ...spoken.keys()]);
     return new Map(
-        Array.from(forms, (form) => [form, ((rootOf(written, form) + rootOf(spoken, form)) / 2) ** 2]),
+        Array.from(forms, (form) => [
+            form,
+            ((1 - SPOKEN_WEIGHT) * rootOf(written, form) + SPOKEN_WEIGHT * rootOf(spoken, form)) ** 2,
+        ]),
     );
 }

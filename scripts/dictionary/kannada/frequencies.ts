@@ -1,7 +1,7 @@
 // How often each Kannada headword is used, in all its forms.
 
 import { findBaseForms } from '@/language/base-forms';
-import { splitSyllables } from '@/language/kannada-script';
+import { splitSyllables, VIRAMA } from '@/language/kannada-script';
 
 import { increase } from '../collections';
 import type { PairTable } from '../pairs';
@@ -80,7 +80,9 @@ function mostFor(word: string, count: number, headword?: KannadaHeadword): numbe
     if (!headword || headword.core) {
         return count;
     }
-    if (headword.rareHomograph || splitSyllables(word).length === 1) {
+    // Old Kannada's ಪಾಲ್ and ಆನ್ are today's Paul and "on".
+    const isLikeLoan = word.endsWith(VIRAMA) && !headword.confirmed && headword.partsOfSpeech.length > 0;
+    if (headword.rareHomograph || isLikeLoan || splitSyllables(word).length === 1) {
         return MOST_IF_BORROWED;
     }
     // The root keeps the order among the words that reach the limit.

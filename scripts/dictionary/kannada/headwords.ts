@@ -7,6 +7,7 @@ import type { KannadaLexicon, KannadaWord } from './lexicon';
 
 const MAX_WORDS = 4;
 const MAX_GLOSSARY_WORDS = 3;
+const ANY_NOUN = 'ಮರ';
 const SHORTEST_PART = 3;
 /** Participles, case endings and conjunctions, which make a phrase an explanation: ಕೂಸು ಹೆರುವ. */
 const EXPLAINING_WORD = /(?:ುವ|ಿದ|ಾದ|ಾಗಿ|ನ್ನು|ಲ್ಲಿ|ಿಂದ|ಕ್ಕೆ|ಿಗೆ|ುಳ್ಳ|ಲ್ಲದ|ಗಳ|ಗಳು|ುವುದು|ಮತ್ತು|ಒಂದು|ಬಗೆಯ)(?: |$)/;
@@ -29,10 +30,7 @@ export function chooseKannadaHeadwords(
             ({ alar, glossaries }) => alar > 0 && glossaries.length > 0,
         );
         const rareHomograph =
-            !known.core &&
-            !confirmed &&
-            lexicon.counts.has(word) &&
-            lexicon.words.get(lexicon.basesOf(word)[0])?.core === true;
+            !known.core && !confirmed && lexicon.counts.has(word) && isMostlyOther(lexicon, word);
         if (countWords(word) <= MAX_WORDS) {
             headwords.set(word, { ...known, confirmed, rareHomograph });
         }
@@ -50,6 +48,11 @@ export function chooseKannadaHeadwords(
         }
     }
     return headwords;
+}
+
+/** Whether running text uses these letters as a core word's form, or as an ending after a numeral: ಗಳು. */
+function isMostlyOther({ words, basesOf }: KannadaLexicon, word: string): boolean {
+    return words.get(basesOf(word)[0])?.core === true || basesOf(ANY_NOUN + word).includes(ANY_NOUN);
 }
 
 /** Whether a meaning that only glossaries give is a word or term in use, and no slip or explanation. */

@@ -15,7 +15,7 @@ const MAX_DEFINITIONS = 12;
 /** Beside the core list's meanings, another word needs about three glossaries, or one and Alar. */
 const LEAST_SUPPORT_BESIDE_CORE = 1.9;
 /** What adds to a meaning's support from the sources, or takes from it. */
-const WEIGHTS = { englishCore: 8, firstInCore: 3, alar: 0.5, use: 0.4, latinName: -0.5 };
+const WEIGHTS = { englishCore: 8, firstInCore: 3, alar: 0.5, use: 0.4, latinName: -0.5, loneGlossary: -0.5 };
 /** Past this, a commoner English word is only a vaguer one: "thing", "part". */
 const MOST_TELLING_USE = 30_000;
 
@@ -78,6 +78,7 @@ function score(pair: Pair, { english, englishCounts }: Ranking): number {
         support(pair) +
         (place ? WEIGHTS.englishCore + WEIGHTS.firstInCore / (1 + place.position + place.line / 2) : 0) +
         WEIGHTS.alar * pair.alar +
+        WEIGHTS.loneGlossary * Number(pair.alar === 0 && pair.glossaries.length === 1) +
         WEIGHTS.use * useScore(Math.min(englishCounts.get(pair.english) ?? 0, MOST_TELLING_USE)) +
         WEIGHTS.latinName * Number(english.isSpecies(pair.english))
     );

@@ -12,7 +12,7 @@ const SAME_SOUNDS = 'ಕಖ ಗಘ ಚಛ ಜಝ ಟಠ ಡಢ ತಥ ದಧ ಪ
 const SOUND = new Map(SAME_SOUNDS.flatMap(([first, ...others]) => others.map((letter) => [letter, first])));
 const CONFUSED = new RegExp(`[${[...SOUND.keys()].join('')} -]`, 'g');
 /** A misspelling is far rarer than its word, though it can be common: ಅಭಿವೃದ್ದಿ. */
-const TIMES_COMMONER = 5;
+const TIMES_COMMONER = 2;
 /** Shorter words that sound alike are mostly different words. */
 const SHORTEST_CORRECTED = 5;
 
@@ -72,7 +72,10 @@ export function createKannadaSpeller({ words, counts, basesOf }: KannadaLexicon)
     return { correct, findTwin, isAttested };
 }
 
-/** The same for spellings that differ only in confused letters, doubling and spaces. */
+/** The same for spellings that differ only in confused letters, doubling, spaces and an inner ಾ: ಕಾರ್ಯಗಾರ. */
 function soundOf(text: string): string {
-    return text.replace(CONFUSED, (letter) => SOUND.get(letter) ?? '').replace(/(.)್\1/g, '$1');
+    return text
+        .replace(CONFUSED, (letter) => SOUND.get(letter) ?? '')
+        .replace(/(.)್\1/g, '$1')
+        .replace(/(?<=...)ಾ(?=.)/g, '');
 }
