@@ -9,6 +9,7 @@ import { cleanGlossaries } from './clean/glossary-pairs';
 import { groupBy, memoize } from './collections';
 import { createUnifier, inflectedFrom, isWordOrTerm } from './english/headwords';
 import type { EnglishLexicon } from './english/lexicon';
+import { createSpeciesSpeller } from './english/species-speller';
 import type { KannadaLexicon } from './kannada/lexicon';
 import { type CorePlace, PairTable } from './pairs';
 import type { CoreLine, CoreList } from './sources/core-list';
@@ -47,7 +48,9 @@ export function gatherPairs({ core, alar, english, kannada }: Evidence, sources:
     const species = [...alar.values()].flatMap(({ senses }) =>
         senses.filter(({ text }) => scientificNameOf(text)),
     );
-    const speciesWords = new Set(species.flatMap(speciesIn).flatMap((name) => name.split(' ')));
+    const speciesNames = species.filter(({ borrowed }) => !borrowed).flatMap(speciesIn);
+    const spellSpecies = createSpeciesSpeller(speciesNames, english.words);
+    const speciesWords = new Set(speciesNames.map(spellSpecies).flatMap((name) => name.split(' ')));
     const glossaryPairs = cleanGlossaries(sources.glossaries, english, kannada, speciesWords);
     const given = [
         ...core.en.map(({ word }) => normalizeText(word)),
@@ -67,7 +70,10 @@ export function gatherPairs({ core, alar, english, kannada }: Evidence, sources:
     const headwordsIn = createClauseReader(english, new Set(given.map(unify)), unify);
     for (const { headword, senses } of alar.values()) {
         for (const sense of senses) {
-            for (const word of [...splitClauses(sense.text).flatMap(headwordsIn), ...speciesIn(sense)]) {
+            for (const word of [
+                ...splitClauses(sense.text).flatMap(headwordsIn),
+                ...speciesIn(sense).map(spellSpecies),
+            ]) {
                 const pair = pairs.obtain(word, headword);
                 const weight = weightOf(sense);
                 pair.pos = weight > pair.alar ? (sense.pos ?? pair.pos) : pair.pos;
@@ -141,7 +147,7 @@ function forEachMeaning(
 ): void {
     for (const sameWord of groupBy(lines, ({ word }) => normalizeText(word)).values()) {
         sameWord.forEach(({ word, pos, meanings }, line) =>
-            meanings.forEach((meaning, position) => visit(word, meaning, { line, position, pos })),
+            meanings.forEach((meaning, position) => visit(word, meaning, { line, position, pos, meaning })),
         );
     }
 }

@@ -22,6 +22,8 @@ export interface CorePlace {
     line: number;
     position: number;
     pos: PartOfSpeech;
+    /** The meaning as the list writes it. */
+    meaning: string;
 }
 
 export interface Pair {

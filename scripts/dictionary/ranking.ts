@@ -19,6 +19,6 @@ export function coreScore({ line, position }: CorePlace): number {
 }
 
 /** About 0 for a word that is hardly used, and one more for each tenfold of uses per billion words. */
-export function useScore(count = 0): number {
+export function commonness(count = 0): number {
     return Math.log10(1 + count / 100);
 }

@@ -8,7 +8,8 @@ const SPECIAL =
     /^\((?:fig|myth|mus|jain|pros|rhet|dance|astrol|phil|vīr|log|yoga|buddh|palm|derog|sarc|dvaita|correctly|rightly)|^(?:a |the )?name of|symbol for the number/i;
 /** An idiom opens a clause in Kannada. It and all after it belong to other headwords. */
 const RUN_ON_IDIOM = /(?:^|[;.:]\s*)(?:\(?\d+[.)]\s*)?[\u0C80-\u0CFF][^]*/;
-const SENSE_NUMBER = /(?:^|(?<=[.;:)]))\s*\(?\d{1,2}[.)]\s+(?=[a-zA-Z(])/;
+const SENSE_NUMBER =
+    /(?:(?:^|(?<=[.;:)]))\s*\(?\d{1,2}[.)]\s+(?=[a-zA-Z(])|(?<=[a-z]) \d\. (?=(?:an?|the|to) ))/;
 const SPELLING_NOTE = /^\((?:correctly|rightly)[^)]*\)\s*/;
 const BRACKETED = /\s*(?:\((?:[^()]|\([^()]*\))*\)|\[[^\]]*\])/g;
 const SCIENTIFIC_NAME =

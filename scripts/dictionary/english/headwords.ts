@@ -62,15 +62,18 @@ export function hasShapeOfTerm(lexicon: EnglishLexicon, text: string): boolean {
     }
     const [first, last] = [words[0], words[words.length - 1]];
     const lastParts = lexicon.partsOfSpeech(last);
+    const isAdjectiveOnly =
+        lastParts[0] === 'adjective' && !lastParts.includes('noun') && !/(?:ed|en|ing)$/.test(last);
     const endsInModifier = last.endsWith('ly')
         ? lastParts[0] === 'adverb'
-        : lastParts[0] === 'adjective' &&
-          words.length === 2 &&
-          !/(?:ed|en|ing)$/.test(last) &&
-          !lastParts.includes('noun');
+        : isAdjectiveOnly && words.length === 2;
     const opensWithParticiple =
         first.endsWith('ed') && lexicon.partsOfSpeech(words[1]).includes('preposition');
-    return !words.includes('and') && !endsInModifier && !opensWithParticiple;
+    const isOrder =
+        words.length > 2 &&
+        lexicon.partsOfSpeech(first)[0] === 'verb' &&
+        lexicon.partsOfSpeech(words[1])[0] === 'adjective';
+    return !words.includes('and') && !endsInModifier && !opensWithParticiple && !isOrder;
 }
 
 /** The word that `text` is only an inflection of: "studies", but not "building" or "scissors". */

@@ -5,7 +5,7 @@ import { isTransliteration } from '../clean/transliteration';
 import { sortByScore, uniqueBy } from '../collections';
 import { isCore, type Pair, support } from '../pairs';
 import { englishPartOfSpeech } from '../parts-of-speech';
-import { coreScore, type Ranking, useScore } from '../ranking';
+import { coreScore, type Ranking, commonness } from '../ranking';
 import type { DictionarySense } from '../write-dictionary';
 
 const MAX_MEANINGS = 8;
@@ -25,13 +25,7 @@ export function meaningsOfEnglish(pairs: readonly Pair[], ranking: Ranking): Dic
         sortByScore(pairs, (pair) => score(pair, ranking)),
         ({ kannada }) => kannada.replace(/[ -]|(?<=..)(?:ಗಳು|[ವಯ]ಾದ)$/g, ''),
     );
-    const current = ranked.filter(
-        (pair) =>
-            isCore(pair) ||
-            pair.glossaries.length > 0 ||
-            (useInSense(pair, ranking) >= LEAST_CURRENT.use &&
-                shareOfWord(pair, ranking) >= LEAST_CURRENT.share),
-    );
+    const current = ranked.filter((pair) => isCurrent(pair, ranking));
     const room = Math.max(0, MAX_WITH_ARCHAIC - current.length);
     const archaic = ranked
         .filter(
@@ -49,17 +43,30 @@ export function meaningsOfEnglish(pairs: readonly Pair[], ranking: Ranking): Dic
         }));
 }
 
+/** A word's count shows that Alar's sense is in use only if something else vouches for the word. */
+function isCurrent(pair: Pair, ranking: Ranking): boolean {
+    if (isCore(pair) || pair.glossaries.length > 0) {
+        return true;
+    }
+    const { core = false, confirmed = false } = ranking.kannadaWords.get(pair.kannada) ?? {};
+    return (
+        (core || confirmed) &&
+        countInSense(pair, ranking) >= LEAST_CURRENT.use &&
+        shareOfWord(pair, ranking) >= LEAST_CURRENT.share
+    );
+}
+
 function score(pair: Pair, ranking: Ranking): number {
     if (pair.inEnglishCore) {
         return coreScore(pair.inEnglishCore);
     }
     const { english, kannada, inKannadaCore } = pair;
-    const use = useInSense(pair, ranking);
+    const use = countInSense(pair, ranking);
     const isOnlyRespelled = use === 0 && pair.alar === 0 && isTransliteration(english, kannada);
     return (
         support(pair) +
         (inKannadaCore ? WEIGHTS.kannadaCore / (1 + inKannadaCore.line + inKannadaCore.position) : 0) +
-        WEIGHTS.use * useScore(use) +
+        WEIGHTS.use * commonness(use) +
         WEIGHTS.headword * Number(ranking.kannadaWords.has(kannada)) +
         WEIGHTS.extraWord * Math.max(0, countWords(kannada) - countWords(english)) +
         WEIGHTS.transliteration * Number(isOnlyRespelled)
@@ -67,7 +74,7 @@ function score(pair: Pair, ranking: Ranking): number {
 }
 
 /** The Kannada word's uses, shared among its senses: ಗಮನಿಸು is common, but not as "go". */
-function useInSense(pair: Pair, ranking: Ranking): number {
+function countInSense(pair: Pair, ranking: Ranking): number {
     const use = ranking.kannadaCounts.get(pair.kannada) ?? ranking.kannada.counts.get(pair.kannada);
     return use === undefined ? 0 : use * shareOfWord(pair, ranking);
 }

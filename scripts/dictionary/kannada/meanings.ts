@@ -7,7 +7,7 @@ import { eitherSpelling } from '../english/headwords';
 import { weightOf } from '../gather-pairs';
 import { isCore, type Pair, support } from '../pairs';
 import { kannadaPartOfSpeech } from '../parts-of-speech';
-import { coreScore, type Ranking, useScore } from '../ranking';
+import { coreScore, type Ranking, commonness } from '../ranking';
 import type { DictionarySense } from '../write-dictionary';
 
 const MAX_WORDS = 5;
@@ -29,7 +29,7 @@ export function meaningsOfKannada(word: string, ranking: Ranking): DictionarySen
     const senses = ranking.alar.get(word)?.senses ?? [];
     const leading = chooseLeadingWords(word, senses, ranking);
     const words: DictionarySense[] = leading.map((pair) => ({
-        gloss: ranking.english.spell(pair.english),
+        gloss: pair.inKannadaCore?.meaning ?? ranking.english.spell(pair.english),
         pos: kannadaPartOfSpeech(pair, ranking),
     }));
     const shown = leading.map(({ english }) => english);
@@ -79,7 +79,7 @@ function score(pair: Pair, { english, englishCounts }: Ranking): number {
         (place ? WEIGHTS.englishCore + WEIGHTS.firstInCore / (1 + place.position + place.line / 2) : 0) +
         WEIGHTS.alar * pair.alar +
         WEIGHTS.loneGlossary * Number(pair.alar === 0 && pair.glossaries.length === 1) +
-        WEIGHTS.use * useScore(Math.min(englishCounts.get(pair.english) ?? 0, MOST_TELLING_USE)) +
+        WEIGHTS.use * commonness(Math.min(englishCounts.get(pair.english) ?? 0, MOST_TELLING_USE)) +
         WEIGHTS.latinName * Number(english.isSpecies(pair.english))
     );
 }
