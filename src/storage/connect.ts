@@ -31,6 +31,8 @@ export async function connect({ afterCorruption, onCopy }: ConnectOptions): Prom
             await deleteDictionary();
         }
         await attachDictionary(db, onCopy);
+        // A quiz and a diary search read many scattered pages, which the default 2 MB would read twice.
+        await db.execAsync('PRAGMA main.cache_size = -16000; PRAGMA dictionary.cache_size = -16000');
         return db;
     } catch (error) {
         await db?.closeAsync().catch(() => undefined);

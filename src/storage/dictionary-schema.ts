@@ -14,7 +14,7 @@ export const DICTIONARY_SCHEMA = `
         frequency INTEGER NOT NULL
     );
     CREATE UNIQUE INDEX EntryByWord ON Entry (lang, normalized);
-    CREATE INDEX CommonEntry ON Entry (lang, frequency) WHERE frequency >= ${COMMON_FREQUENCY};
+    CREATE INDEX CommonEntry ON Entry (lang, frequency, pos) WHERE frequency >= ${COMMON_FREQUENCY};
 
     CREATE TABLE Sense (
         entryId INTEGER NOT NULL,

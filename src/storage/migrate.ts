@@ -15,6 +15,10 @@ export async function migrate(db: SqlDatabase, steps: readonly string[] = MIGRAT
     if (format > steps.length) {
         throw new StorageFailure('newer-format');
     }
+    if (format === 0) {
+        // A browser pays for each read, and a diary search reads every note.
+        await db.execAsync('PRAGMA main.page_size = 32768');
+    }
     if (format < steps.length) {
         await assertIntact(db);
     }

@@ -55,8 +55,8 @@ const FORMAT_1 = `
         PRIMARY KEY (sessionId, position)
     );
 
-    -- searchText is the title and body, folded as the dictionary folds text. The long columns come
-    -- last, since SQLite reads a row from its start.
+    -- searchText is the title and body, folded as the dictionary folds text. It is in the index, so
+    -- that a search reads nothing else.
     CREATE TABLE Note (
         id TEXT PRIMARY KEY NOT NULL,
         createdAt INTEGER NOT NULL,
@@ -65,7 +65,7 @@ const FORMAT_1 = `
         searchText TEXT NOT NULL,
         body TEXT NOT NULL
     );
-    CREATE INDEX NoteByDate ON Note (updatedAt, id);
+    CREATE INDEX NoteByDate ON Note (updatedAt, id, searchText);
 
     -- At most one row. With none, the user has never bought Pro.
     CREATE TABLE Entitlement (
