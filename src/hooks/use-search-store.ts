@@ -1,6 +1,7 @@
 // Gives the Search screen its store, on the app's dictionary and in the direction chosen in Settings.
 
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useDatabase } from '@/context/database';
 import { searcherFor } from '@/search/searcher';
@@ -12,10 +13,13 @@ export function useSearchStore(): SearchStore {
     const defaultDirection = useSettings((settings) => settings.defaultDirection);
     const [store] = useState(() => createSearchStore(searcher, defaultDirection));
 
-    useEffect(() => {
-        // If this fails, the first search tries again and reports it.
-        searcher.warmUp().catch(() => undefined);
-    }, [searcher]);
+    // Not under a screen that a link opened, which would have to wait for it.
+    useFocusEffect(
+        useCallback(() => {
+            // If this fails, the first search tries again and reports it.
+            searcher.warmUp().catch(() => undefined);
+        }, [searcher]),
+    );
 
     useEffect(() => {
         store.getState().setDirection(defaultDirection);

@@ -104,7 +104,10 @@ function createSearcher(db: SqlDatabase): Searcher {
     return {
         suggest,
         warmUp: async () => {
-            await Promise.all(LANGUAGES.map(indexOf));
+            // One after the other, so that the screen's own queries get a turn in between.
+            for (const lang of LANGUAGES) {
+                await indexOf(lang);
+            }
         },
     };
 }
