@@ -2,7 +2,7 @@
 
 import path from 'node:path';
 
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type OverlayOptions, type Sharp } from 'sharp';
 
 import { PALETTES } from '@/styles/palette';
 
@@ -51,7 +51,7 @@ async function drawLetter({
     file,
     width,
     centre,
-}: (typeof LETTERS)[number]): Promise<sharp.OverlayOptions> {
+}: (typeof LETTERS)[number]): Promise<OverlayOptions> {
     const { data, info } = await sharp({
         text: {
             text: `<span foreground="${fill}">${text}</span>`,
