@@ -1,6 +1,6 @@
 // What the command line prints for one query.
 
-import { toSearchKey } from '@/language/search-key';
+import { lettersOf, toSearchKey } from '@/language/search-key';
 import type { EntrySummary } from '@/models/entry';
 import type { EntryDetail } from '@/models/entry-detail';
 import {
@@ -83,8 +83,8 @@ async function readExactEntry(
     db: SqlDatabase,
     { query, matches: [first] }: Suggestions,
 ): Promise<EntryDetail | null> {
-    const lettersOf = (text: string): string => toSearchKey(text).replaceAll(' ', '');
-    return first && lettersOf(first.normalized) === lettersOf(query) ? readEntryDetail(db, first) : null;
+    const isExact = first && lettersOf(toSearchKey(first.normalized)) === lettersOf(toSearchKey(query));
+    return isExact ? readEntryDetail(db, first) : null;
 }
 
 function withRomanization(word: string, romanized: string | null): string {

@@ -63,4 +63,6 @@ async function main(): Promise<void> {
     }
 }
 
+// A reader such as `head` may stop early.
+process.stdout.on('error', () => process.exit());
 runCommand(main);

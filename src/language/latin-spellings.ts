@@ -33,7 +33,7 @@ const CONSONANTS: Readonly<Record<string, string>> = {
 
 // prettier-ignore
 const VOWELS: Readonly<Record<string, string>> = {
-    ಅ: 'a aa:3 u:3.5 e:3.5 o:3.5 i:5 ou:5 ai:5', ಆ: 'aa a:0.4 o:2.5 au:3 aw:3 oo:5',
+    ಅ: 'a aa:3 u:4.2 e:4.2 o:4.2 i:5 ou:5 ai:5', ಆ: 'aa a:0.4 o:2.5 au:3 aw:3 oo:5',
     ಇ: 'i e:3 ee:3 ii:3 y:2.5 ie:4 ey:4', ಈ: 'ee ii:1 i:0.3 e:2.5 ea:2.5 ie:3 y:4',
     ಉ: 'u oo:3 uu:3 o:4.5', ಊ: 'oo uu:1 u:0.3 ou:3 o:3.5 ew:4',
     ಋ: 'ru ri:0.7 r:1.5 ra:1 ṛ', ಎ: 'e a:4.5 ee:3 i:5 ae:2.5 ea:4',

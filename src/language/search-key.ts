@@ -45,6 +45,11 @@ export function toSearchKey(text: string): string {
     return foldText(trimQuery(text)).replace(WORD_BREAKS, ' ');
 }
 
+/** A key without the spaces and apostrophes that people leave out. */
+export function lettersOf(key: string): string {
+    return key.replace(/[ ']/g, '');
+}
+
 /** The key of Kannada in Latin letters. It keeps its accents, which tell ā from a. */
 export function toLatinKey(text: string): string {
     return trimQuery(text).replace(WORD_BREAKS, ' ');

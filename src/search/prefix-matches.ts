@@ -1,6 +1,6 @@
 // The words that begin with what was typed.
 
-import { finishSyllable } from '@/language/search-key';
+import { finishSyllable, lettersOf } from '@/language/search-key';
 import type { Trie } from '@/models/word-index';
 
 import { addCompletions, type Stem } from './completions';
@@ -32,12 +32,12 @@ function stemsAt(nodes: number[]): Stem[] {
     return nodes.filter((node) => node !== NO_NODE).map((node) => ({ node, handicap: 1 }));
 }
 
-/** Words with the same letters as `key`, and spaces or hyphens elsewhere: icecream, water fall. */
+/** Words with the same letters as `key`, but for spaces, hyphens and apostrophes: icecream, water fall, dont. */
 function wordsSpacedOtherwise(trie: Trie, key: string): number[] {
     let nodes = [ROOT];
-    for (const letter of key.replaceAll(' ', '')) {
+    for (const letter of lettersOf(key)) {
         nodes = nodes
-            .flatMap((node) => [nodeAt(trie, letter, node), nodeAt(trie, ` ${letter}`, node)])
+            .flatMap((node) => ['', ' ', "'"].map((gap) => nodeAt(trie, gap + letter, node)))
             .filter((node) => node !== NO_NODE);
     }
     return nodes.flatMap((node) => wordsAt(trie, node));

@@ -142,10 +142,17 @@ test('a whole word that sounds right leads a far commoner completion', async () 
     expect(headwords((await suggest('mana')).romanized).slice(0, 2)).toEqual(['ಮನ', 'ಮನವಿ']);
 });
 
-test('spaces and hyphens may be left out or added', async () => {
-    const suggest = await searcherOver({ 'ice cream': 5, waterfall: 5, 'mother-in-law': 5 });
+test('beside English results, a rare Kannada word shows only if it is the whole of what was typed', async () => {
+    const suggest = await searcherOver({ ಮರ: 3, ಮರಕತ: 3, ಮರಳು: 9000 });
+    expect(headwords((await suggest('mara')).romanized)).toEqual(['ಮರ', 'ಮರಳು']);
+    expect(headwords((await suggest('mara', 'kn_en')).romanized)).toEqual(['ಮರ', 'ಮರಳು', 'ಮರಕತ']);
+});
+
+test('spaces, hyphens and apostrophes may be left out or added', async () => {
+    const suggest = await searcherOver({ 'ice cream': 5, waterfall: 5, 'mother-in-law': 5, "don't": 5 });
     for (const [typed, word] of [
         ['icecream', 'ice cream'],
+        ['dont', "don't"],
         ['water-fall', 'waterfall'],
         ['mother in law', 'mother-in-law'],
     ]) {

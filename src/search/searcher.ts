@@ -19,10 +19,13 @@ import type { SqlDatabase } from '@/storage/sql-database';
 import { findBaseEntries } from './base-entries';
 import { findDidYouMean, findNearSpellings } from './near-spellings';
 import { findPrefixMatches, MAX_MATCHES } from './prefix-matches';
-import { findSoundAlikes } from './sound-alikes';
+import { findSoundAlikes, type SoundAlikeLimits } from './sound-alikes';
 
-/** Below English results, sound-alikes are an aside. */
-const MAX_SOUND_ALIKES_BESIDE_ENGLISH = 5;
+/** By the language searched. Below English results they are an aside, where words that no corpus has are noise. */
+const SOUND_ALIKE_LIMITS: Record<Lang, SoundAlikeLimits> = {
+    en: { limit: 5, minFrequency: 100 },
+    kn: { limit: MAX_MATCHES, minFrequency: 0 },
+};
 
 export interface Searcher {
     suggest(query: string, direction: SearchDirection): Promise<Suggestions>;
@@ -63,8 +66,7 @@ function createSearcher(db: SqlDatabase): Searcher {
 
     async function soundAlikesOf(query: string, lang: Lang): Promise<number[]> {
         const index = await indexOf('kn');
-        const limit = lang === 'kn' ? MAX_MATCHES : MAX_SOUND_ALIKES_BESIDE_ENGLISH;
-        return entryIdsOf(index, findSoundAlikes(index, toLatinKey(query), limit));
+        return entryIdsOf(index, findSoundAlikes(index, toLatinKey(query), SOUND_ALIKE_LIMITS[lang]));
     }
 
     async function suggest(query: string, direction: SearchDirection): Promise<Suggestions> {

@@ -14,7 +14,7 @@ import * as tries from './trie';
 const { childrenOf, LEAF, NO_NODE, nodeAt, ROOT, toLabels } = tries;
 
 /** Readings that cost more are not followed. */
-const MAX_COST = 9;
+const MAX_COST = 12;
 /** The same for each letter, since a short query read loosely is any word at all. */
 const MAX_COST_PER_LETTER = 1.75;
 /** Up to this cost, a reading sounds like the query. Looser ones are whole words that vie with completions. */
@@ -28,8 +28,18 @@ const FREQUENCY_WEIGHT = 0.45;
 
 const SIGN_LABELS = toLabels(Object.values(VOWEL_SIGNS).join('') + VIRAMA);
 
-/** The ranks of up to `limit` words that sound like `latin`, whole words ahead of completions. */
-export function findSoundAlikes(index: WordIndex, latin: string, limit: number): number[] {
+export interface SoundAlikeLimits {
+    limit: number;
+    /** For words that only begin with the sound, or are loosely like it. */
+    minFrequency: number;
+}
+
+/** The ranks of the words that sound like `latin`, whole words ahead of completions. */
+export function findSoundAlikes(
+    index: WordIndex,
+    latin: string,
+    { limit, minFrequency }: SoundAlikeLimits,
+): number[] {
     const { forward: trie, frequencies } = index;
     const { labels, values } = trie;
     const maxCost = Math.min(MAX_COST, MAX_COST_PER_LETTER * latin.length);
@@ -110,6 +120,7 @@ export function findSoundAlikes(index: WordIndex, latin: string, limit: number):
 
     closeWords.sort((a, b) => a.score - b.score || a.rank - b.rank);
     const ranks = [...new Set(closeWords.map(({ rank }) => rank))].slice(0, limit);
+    const closeCount = ranks.length;
     addCompletions(trie, stems, ranks, limit);
-    return ranks;
+    return ranks.filter((rank, place) => place < closeCount || frequencies[rank] >= minFrequency);
 }
