@@ -4,6 +4,7 @@ const { require: requireTypeScript } = require('tsx/cjs/api');
 
 const { version } = require('./package.json');
 
+const { assertSafeAddress } = requireTypeScript('./src/models/endpoint.ts', __filename);
 const { PALETTES } = requireTypeScript('./src/styles/palette.ts', __filename);
 const { assertFitForStore } = requireTypeScript('./scripts/support/store-gate.ts', __filename);
 
@@ -30,6 +31,10 @@ module.exports = function configure() {
     // Here, so that a native build stops just as an export does.
     if (variant === 'production') {
         assertFitForStore(__dirname, process.env.DICTIONARY_GLOSSARIES);
+    }
+    // Or the built app would fail at launch.
+    if (process.env.EXPO_PUBLIC_TRANSLITERATION_URL) {
+        assertSafeAddress(process.env.EXPO_PUBLIC_TRANSLITERATION_URL);
     }
     const { name, suffix } = VARIANTS[variant];
     const appId = `app.kannadadictionary${suffix}`;

@@ -39,3 +39,15 @@ test.each([
     expect(stderr).toContain(reason);
     expect(status).not.toBe(0);
 });
+
+test('a build stops on a transliteration address that is not HTTPS', () => {
+    jest.replaceProperty(process, 'env', {
+        ...process.env,
+        EXPO_PUBLIC_TRANSLITERATION_URL: 'http://provider.example/{word}',
+    });
+    const { status, stderr } = introspect('preview');
+    jest.restoreAllMocks();
+
+    expect(stderr).toContain('must be an https address');
+    expect(status).not.toBe(0);
+});

@@ -5,20 +5,12 @@ import { fetch } from 'expo/fetch';
 import { z } from 'zod';
 
 import { hasKannada } from '@/language/kannada-script';
+import { assertSafeAddress, type Endpoint } from '@/models/endpoint';
 import { MAX_QUERY_LENGTH } from '@/models/suggestions';
 
 import { type Transliteration, withLimits } from './transliteration';
 
-export interface Endpoint {
-    /** Holds `{word}` in its path or query. */
-    urlTemplate: string;
-    /** The keys and indexes that lead to the list in the reply, as in `1.0.1`. Empty if the reply is the list. */
-    candidatesPath: string;
-}
-
 const MAX_REPLY_BYTES = 64 * 1024;
-const URL_TEMPLATE =
-    /^(https:\/\/[^/?#{]+|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?)[/?][^#]*\{word\}/;
 const CANDIDATES = z.array(z.string().trim().max(MAX_QUERY_LENGTH));
 
 async function readText(body: ReadableStream<Uint8Array>): Promise<string> {
@@ -35,11 +27,7 @@ async function readText(body: ReadableStream<Uint8Array>): Promise<string> {
 
 /** Throws if the address is not one that a word may be sent to. */
 export function createHostedTransliteration({ urlTemplate, candidatesPath }: Endpoint): Transliteration {
-    if (!URL_TEMPLATE.test(urlTemplate)) {
-        throw new Error(
-            'EXPO_PUBLIC_TRANSLITERATION_URL must be an https address with {word} in its path or query.',
-        );
-    }
+    assertSafeAddress(urlTemplate);
     const steps = candidatesPath.split('.').filter(Boolean);
 
     return withLimits(async (latinWord, signal) => {
