@@ -2,9 +2,10 @@
 
 import { useCallback, useState } from 'react';
 
+import { useDatabase } from '@/context/database';
 import { isEmptyNote } from '@/language/note-text';
 import type { NoteSummary } from '@/models/note';
-import { listNotes } from '@/storage/notes';
+import { listNotes, prepareNoteSearch } from '@/storage/notes';
 import type { SqlDatabase } from '@/storage/sql-database';
 import { saveNow, useAutosave } from '@/stores/autosave';
 
@@ -14,11 +15,14 @@ const FIRST_PAGE = 30;
 
 export interface NoteList extends FocusedRead<NoteSummary[]> {
     query: string;
+    /** Call it when a search is about to be typed. */
+    prepareSearch: () => void;
     search: (query: string) => void;
     showMore: () => void;
 }
 
 export function useNoteList(): NoteList {
+    const database = useDatabase();
     const [{ query, limit }, setRequest] = useState({ query: '', limit: FIRST_PAGE });
     const read = useCallback(
         async (db: SqlDatabase) => {
@@ -36,6 +40,8 @@ export function useNoteList(): NoteList {
     return {
         ...list,
         query,
+        // If this fails, the search itself does and says so.
+        prepareSearch: () => void prepareNoteSearch(database).catch(() => undefined),
         search: (text) => setRequest({ query: text, limit: FIRST_PAGE }),
         showMore() {
             if (list.value && list.value.length >= limit) {

@@ -37,3 +37,8 @@ export async function deleteNote(db: SqlDatabase, id: string): Promise<void> {
 export function listNotes(db: SqlDatabase, query: string, limit: number): Promise<NoteSummary[]> {
     return db.getAllAsync<NoteSummary>(LIST, [foldText(query), limit]);
 }
+
+/** Brings the text that a search reads into SQLite's cache. In a browser, that is most of a first search. */
+export async function prepareNoteSearch(db: SqlDatabase): Promise<void> {
+    await db.getAllAsync('SELECT count(updatedAt) FROM Note INDEXED BY NoteByDate', []);
+}

@@ -18,7 +18,7 @@ export default function DiaryScreen(): ReactElement {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const list = useRef<FlatList>(null);
-    const { value: notes, failed, reload, query, search, showMore } = useNoteList();
+    const { value: notes, failed, reload, query, prepareSearch, search, showMore } = useNoteList();
 
     function open(id: string): void {
         // A double tap would open two editors on one note.
@@ -66,6 +66,7 @@ export default function DiaryScreen(): ReactElement {
                     autoCorrect={false}
                     autoCapitalize="none"
                     value={query}
+                    onFocus={prepareSearch}
                     onChangeText={searchFromTop}
                 />
                 <SaveWarning />
