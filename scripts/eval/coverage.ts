@@ -1,16 +1,13 @@
 // How much running text reaches an entry, directly or by its ending.
 
-import { join } from 'node:path';
-
 import { toSearchKey } from '@/language/search-key';
 import { type Searcher, searcherFor } from '@/search/searcher';
 
 import { sortByScore } from '../dictionary/collections';
-import { PROJECT_ROOT } from '../dictionary/settings';
-import { locateSources, readSourceList, USUAL_PLACES } from '../dictionary/sources/locate';
-import { type Counts, readCounts, readSpokenEnglish } from '../dictionary/sources/word-counts';
+import { type Counts, readSpokenEnglish } from '../dictionary/sources/word-counts';
 import { openBuiltDictionary } from '../support/built-dictionary';
 import { type Figure, percent } from '../support/figures';
+import { loadSources } from './sources';
 
 const COMMONEST_FORMS = 5000;
 /** Numbers and runs of several words are not word forms. Names and stray letters are counted. */
@@ -22,13 +19,14 @@ const CONTRACTION_PIECE =
 /** These counts also rank the dictionary and chose its core list, so they are not held-out text. */
 export async function measure(): Promise<Figure[]> {
     const searcher = searcherFor(openBuiltDictionary());
+    const { writtenEnglish, writtenKannada } = await loadSources();
     const spoken = readSpokenEnglish().counts;
     const wholeWords = new Map([...spoken].filter(([form]) => !CONTRACTION_PIECE.test(form)));
     const texts: [name: string, counts: Counts, target: number][] = [
-        ['written English', await readSourceCounts('symspell-en/'), 0.97],
+        ['written English', writtenEnglish, 0.97],
         ['spoken English', spoken, 0.97],
         ['spoken English, less pieces of contractions,', wholeWords, 0.97],
-        ['Kannada', await readSourceCounts('leipzig-kn/'), 0.9],
+        ['Kannada', writtenKannada, 0.9],
     ];
     const figures: Figure[] = [];
     for (const [name, counts, target] of texts) {
@@ -41,14 +39,6 @@ export async function measure(): Promise<Figure[]> {
         });
     }
     return figures;
-}
-
-async function readSourceCounts(folderName: string): Promise<Counts> {
-    const files = readSourceList(join(PROJECT_ROOT, 'data')).filter(({ file }) =>
-        file.startsWith(folderName),
-    );
-    const places = { ...USUAL_PLACES, chosenDir: process.env.DICTIONARY_SOURCES || undefined };
-    return readCounts(join(await locateSources(files, places, console.log), files[0].file));
 }
 
 async function shareReached(
