@@ -36,6 +36,12 @@ const CREDITS = [
         builds: 'starter',
     },
     {
+        id: 'scowl',
+        name: 'SCOWL, word-list',
+        notice: '© Kevin Atkinson and others, under a permissive notice; MIT License',
+        builds: 'starter',
+    },
+    {
         id: 'noto',
         name: 'Noto Sans, Noto Sans Kannada',
         notice: 'SIL Open Font License 1.1',
