@@ -17,6 +17,7 @@ const CORE = {
         line('study', 'noun', 'ಅಧ್ಯಯನ'),
         line('school', 'noun', 'ಶಾಲೆ'),
         line('colour', 'noun', 'ಬಣ್ಣ'),
+        line('orphan', 'noun', 'ಅನಾಥ', 'ತಂದೆ ತಾಯಿ ಇಲ್ಲದ ಮಗು'),
         line('who', 'pronoun', 'ಯಾರು'),
         line('development', 'noun', 'ಅಭಿವೃದ್ಧಿ'),
     ],
@@ -60,6 +61,9 @@ const SOURCES = {
         row('Indoors', 'ಮನೆಯಲ್ಲಿ'),
         row('WHO', 'ವಿಶ್ವ ಆರೋಗ್ಯ ಸಂಸ್ಥೆ'),
         row('Forest, reserved', 'ಮೀಸಲು/ಕಾಯ್ದಿಟ್ಟ ಕಾಡು'),
+        row('Absent on tour', 'ಪ್ರವಾಸ ಗೈರು'),
+        row('Articles returned', 'ವಾಪಸು ಸರಕು'),
+        row('Bad performance', 'ಕಳಪೆ ಸಾಧನೆ'),
         row('May be filed', 'ಕಡತಕ್ಕೆ ಸೇರಿಸಬಹುದು'),
         row('Allium cepa (onion)', 'ಆಲಿಯಂ ಸೆಪಾ; ಈರುಳ್ಳಿ'),
     ],
@@ -134,12 +138,21 @@ describe("Alar's entries", () => {
 });
 
 describe("the glossaries' entries", () => {
-    it.each(['recieve', 'xqzzy', 'studies', 'went', 'may be filed', 'ಅಭಿವೃದ್ದಿ', 'ಮನೆಯಲ್ಲಿ'])(
-        'give no headword %s',
-        (word) => {
-            expect(entry(word)).toBeUndefined();
-        },
-    );
+    it.each([
+        'recieve',
+        'xqzzy',
+        'studies',
+        'went',
+        'may be filed',
+        'absent on tour',
+        'articles returned',
+        'bad performance',
+        'ಅಭಿವೃದ್ದಿ',
+        'ಮನೆಯಲ್ಲಿ',
+        'ತಂದೆ ತಾಯಿ ಇಲ್ಲದ ಮಗು',
+    ])('give no headword %s', (word) => {
+        expect(entry(word)).toBeUndefined();
+    });
 
     it('have misspellings and plurals folded onto the right word', () => {
         expect(glosses('receive')).toEqual(['ಸ್ವೀಕರಿಸು', 'ಪಡೆ']);

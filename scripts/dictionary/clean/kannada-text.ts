@@ -45,3 +45,6 @@ export function isWellFormed(text: string): boolean {
 export function countWords(text: string): number {
     return text.split(' ').length;
 }
+
+/** Participles, case endings and conjunctions, which make a phrase an explanation: ಕೂಸು ಹೆರುವ. */
+export const EXPLAINING_WORD = /(?:ುವ|ಿದ|ಾದ|ಾಗಿ|ನ್ನು|ಲ್ಲಿ|ಿಂದ|ಕ್ಕೆ|ಿಗೆ|ುಳ್ಳ|ಲ್ಲದ|ಗಳ|ಗಳು|ುವುದು|ಮತ್ತು|ಒಂದು|ಬಗೆಯ)(?: |$)/;

@@ -16,6 +16,14 @@ const SENTENCE_WORDS = new Set(
         'is are was were been has have had may shall should please kindly etc other any such or if not so'
     ).split(' '),
 );
+/** Clauses, passing descriptions and split words: "absent on tour", "bad performance", "un tanking". */
+const LOOSE_PHRASES = [
+    / (?:and|an?|the|as|at|by|for|from|in|into|on|to|upon|under|with|without|after|before|during) /,
+    /^\S+ (?:of \S+|\S+ of) \S+$/,
+    /^(?:adequate|bad|certain|convenient|duly|further|good|huge|immediate|important|less|more|necessary) /,
+    /^(?:poor|previous|proper|recent|same|satisfactory|serious|similar|strict|sufficient|suitable|very) /,
+    /^(?:anti|co|de|inter|micro|multi|non|pre|re|semi|sub|un) /,
+];
 const LOOSE_END = /^(?:and|the|an?) | (?:and|the|an?)$/;
 
 /** Each English headword with its pairs. British and American spellings share theirs. */
@@ -73,7 +81,9 @@ export function hasShapeOfTerm(lexicon: EnglishLexicon, text: string): boolean {
         words.length > 2 &&
         lexicon.partsOfSpeech(first)[0] === 'verb' &&
         lexicon.partsOfSpeech(words[1])[0] === 'adjective';
-    return !words.includes('and') && !endsInModifier && !opensWithParticiple && !isOrder;
+    const endsInParticiple = last.endsWith('ed') && !lastParts.includes('noun');
+    const isLoose = LOOSE_PHRASES.some((pattern) => pattern.test(text));
+    return !isLoose && !endsInParticiple && !endsInModifier && !opensWithParticiple && !isOrder;
 }
 
 /** The word that `text` is only an inflection of: "studies", but not "building" or "scissors". */

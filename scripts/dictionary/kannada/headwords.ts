@@ -1,6 +1,6 @@
 // Decides which Kannada words are headwords: all of Alar's and ours, and the glossaries' sound ones.
 
-import { countWords } from '../clean/kannada-text';
+import { countWords, EXPLAINING_WORD } from '../clean/kannada-text';
 import { isTransliteration } from '../clean/transliteration';
 import type { Pair, PairTable } from '../pairs';
 import type { KannadaLexicon, KannadaWord } from './lexicon';
@@ -9,8 +9,6 @@ const MAX_WORDS = 4;
 const MAX_GLOSSARY_WORDS = 3;
 const ANY_NOUN = 'ಮರ';
 const SHORTEST_PART = 3;
-/** Participles, case endings and conjunctions, which make a phrase an explanation: ಕೂಸು ಹೆರುವ. */
-const EXPLAINING_WORD = /(?:ುವ|ಿದ|ಾದ|ಾಗಿ|ನ್ನು|ಲ್ಲಿ|ಿಂದ|ಕ್ಕೆ|ಿಗೆ|ುಳ್ಳ|ಲ್ಲದ|ಗಳ|ಗಳು|ುವುದು|ಮತ್ತು|ಒಂದು|ಬಗೆಯ)(?: |$)/;
 
 export interface KannadaHeadword extends KannadaWord {
     /** Two sources agree on one of its meanings. */

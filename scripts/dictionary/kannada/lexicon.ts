@@ -5,6 +5,7 @@ import { normalizeText } from '@/language/normalize';
 import type { PartOfSpeech } from '@/models/entry';
 
 import type { AlarEntry } from '../clean/alar-entries';
+import { countWords, EXPLAINING_WORD } from '../clean/kannada-text';
 import { memoize } from '../collections';
 import type { CoreList } from '../sources/core-list';
 import type { Counts } from '../sources/word-counts';
@@ -26,6 +27,11 @@ export interface KannadaLexicon {
     basesOf(form: string): string[];
 }
 
+/** Where Kannada has no word, the English core list explains in a phrase, which is no headword. */
+function isWordOrTerm(meaning: string): boolean {
+    return !meaning.includes(' ') || (countWords(meaning) === 2 && !EXPLAINING_WORD.test(meaning));
+}
+
 export function createKannadaLexicon(
     core: CoreList,
     alar: ReadonlyMap<string, AlarEntry>,
@@ -44,7 +50,9 @@ export function createKannadaLexicon(
     }
 
     core.kn.forEach(({ word, pos }) => add(word, pos, true));
-    core.en.forEach(({ meanings, pos }) => meanings.forEach((meaning) => add(meaning, pos, true)));
+    core.en.forEach(({ meanings, pos }) =>
+        meanings.filter(isWordOrTerm).forEach((meaning) => add(meaning, pos, true)),
+    );
     alar.forEach(({ headword, senses }) => senses.forEach(({ pos }) => add(headword, pos, false)));
 
     const basesOf = memoize((form) =>
