@@ -1,6 +1,6 @@
 // Every screen under axe, with targets that a thumb can hit.
 
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { expect, test } from './support/fixtures';
 import { tour } from './support/tour';

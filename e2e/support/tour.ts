@@ -30,7 +30,7 @@ export async function tour(
 
     async function visit(name: string, path: string, shown: string): Promise<void> {
         await app.open(path);
-        await page.locator(shown).first().waitFor();
+        await page.locator(shown).filter({ visible: true }).first().waitFor();
         await look(name);
     }
 
