@@ -17,7 +17,7 @@ const FAR_COMMONER = 15;
 const VULGAR_COST = 50;
 
 const MODELS = { en: ENGLISH_SLIPS, kn: KANNADA_SLIPS };
-const HAS_LETTER = { en: /[a-z]/, kn: /[\u0C85-\u0CB9]/ };
+const LETTER = /[a-z\u0C80-\u0CFF]/;
 /** Filled on first use, to keep the work out of launch. */
 const compiled: Partial<Record<Lang, { costOf: SlipCost; editCosts: Float32Array }>> = {};
 
@@ -30,7 +30,7 @@ interface Wanted {
 /** The ranks of the likeliest words within two edits of `key`. */
 export function findNearSpellings(index: WordIndex, lang: Lang, key: string): number[] {
     // Every word of two letters is two edits from an emoji, but none is its spelling.
-    if (!HAS_LETTER[lang].test(key)) {
+    if (!LETTER.test(key)) {
         return [];
     }
     return likeliest(index, lang, key, { maxEdits: 2, limit: MAX_NEAR, minFrequency: 0 });
