@@ -24,6 +24,10 @@ export function buildDictionaryIfStale(): void {
     runNode(['--import', 'tsx', 'scripts/dictionary/main.ts', '--if-stale']);
 }
 
+export function exportForWeb(): void {
+    runNode(['--import', 'tsx', 'scripts/export.ts', '--platform', 'web']);
+}
+
 export function runExpo(args: string[]): void {
     runNode([require.resolve('expo/bin/cli'), ...args]);
 }

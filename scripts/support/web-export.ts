@@ -8,17 +8,22 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import sirv from 'sirv';
 
+import { exportForWeb } from './run-tools';
+
 export interface ServedExport {
     /** Such as `http://127.0.0.1:41234`. */
     origin: string;
     close(): void;
 }
 
-/** Serves a copy outside the checkout, which shows that the export needs nothing else. `WEB_EXPORT` names another export. */
+/**
+ * Serves a copy outside the checkout, which shows that the export needs nothing else. It exports the
+ * app first if there is no export, and `WEB_EXPORT` names another.
+ */
 export async function serveWebExport(): Promise<ServedExport> {
     const source = resolve(process.env.WEB_EXPORT || join(__dirname, '../../dist/web'));
-    if (!existsSync(join(source, 'index.html'))) {
-        throw new Error(`There is no web export in ${source}. Run "npm run build" first.`);
+    if (!process.env.WEB_EXPORT && !existsSync(join(source, 'index.html'))) {
+        exportForWeb();
     }
     const copy = mkdtempSync(join(tmpdir(), 'dictionary-web-'));
     cpSync(source, copy, { recursive: true });
