@@ -2,7 +2,7 @@
 
 import { countWords } from '../clean/kannada-text';
 import { increase, memoize, sortByScore } from '../collections';
-import type { Pair, PairTable } from '../pairs';
+import { isCore, type Pair, type PairTable } from '../pairs';
 import type { EnglishLexicon } from './lexicon';
 import { isListed } from './typos';
 
@@ -38,7 +38,17 @@ export function chooseEnglishHeadwords(
             !lexicon.isLemma(word) && pairs.every((pair) => pair.glossaries.length === 0 && pair.alar === 0);
         // "parboiled" stays while no source gives "parboil".
         const base = inflectedFrom(lexicon, word);
-        if (isExplanation || !isWordOrTerm(lexicon, word) || (base !== undefined && byEnglish.has(base))) {
+        // Alar's definitions use "watching", but its rare word would hide what "watch" means.
+        const isFormInDefinition =
+            pairs.every((pair) => pair.glossaries.length === 0 && !isCore(pair)) &&
+            word.endsWith('ing') &&
+            lexicon.basesOf(word).some(lexicon.isCore);
+        if (
+            isExplanation ||
+            isFormInDefinition ||
+            !isWordOrTerm(lexicon, word) ||
+            (base !== undefined && byEnglish.has(base))
+        ) {
             continue;
         }
         const other = word.replace(/[a-z]+/g, (part) => lexicon.otherSpelling.get(part) ?? part);
