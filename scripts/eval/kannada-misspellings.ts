@@ -1,11 +1,12 @@
 // Synthetic Kannada misspellings, since no public set of real ones exists.
 
 import { searcherFor } from '@/search/searcher';
+import type { Random } from '@/study/draw';
 
 import { openBuiltDictionary } from '../support/built-dictionary';
 import type { Figure } from '../support/figures';
 import { readHeadwords } from '../support/headwords';
-import { pick, type Random, seededRandom, withSoundConfusion, withTypingSlip } from '../support/misspell';
+import { pick, seededRandom, withSoundConfusion, withTypingSlip } from '../support/misspell';
 import { RankingScore } from './ranking-score';
 
 const CASES = 3000;

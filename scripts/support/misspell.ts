@@ -3,8 +3,7 @@
 import { randomLcg } from 'd3-random';
 
 import type { Lang } from '@/models/entry';
-
-export type Random = () => number;
+import type { Random } from '@/study/draw';
 
 const ALPHABETS: Record<Lang, string[]> = {
     en: [...'abcdefghijklmnopqrstuvwxyz'],

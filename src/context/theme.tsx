@@ -9,7 +9,7 @@ import { useEffect, type ComponentProps, type ReactElement, type ReactNode } fro
 import { Appearance, Platform, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
-import type { ColorScheme } from '@/models/settings';
+import type { Lighting } from '@/models/settings';
 import { useSettings } from '@/stores/settings';
 import { navigationTheme, paperTheme } from '@/styles/library-themes';
 import { PALETTES, type Palette } from '@/styles/palette';
@@ -20,7 +20,7 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
     ),
 };
 
-export function useScheme(): ColorScheme {
+export function useScheme(): Lighting {
     const chosen = useSettings((settings) => settings.theme);
     const system = useColorScheme();
     if (chosen !== 'system') {

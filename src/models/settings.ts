@@ -19,6 +19,6 @@ export const SETTINGS_SCHEMA = z.object({
 });
 
 export type Settings = z.infer<typeof SETTINGS_SCHEMA>;
-export type ColorScheme = Exclude<Settings['theme'], 'system'>;
+export type Lighting = Exclude<Settings['theme'], 'system'>;
 
 export const DEFAULT_SETTINGS: Settings = SETTINGS_SCHEMA.parse({});

@@ -6,14 +6,14 @@ import { createStore, type StoreApi } from 'zustand';
 import type { EntrySummary } from '@/models/entry';
 import type { SearchDirection, Suggestions } from '@/models/suggestions';
 import type { Searcher } from '@/search/searcher';
-import { toSections, wordsOf, type Section } from '@/utils/suggestion-sections';
+import { toSections, wordsOf, type SuggestionSection } from '@/utils/suggestion-sections';
 
 export const REFRESH_DELAY_MS = 150;
 
 interface Shown {
     /** Null while the field is blank, or when the search failed. */
     answer: Suggestions | null;
-    sections: Section[];
+    sections: SuggestionSection[];
     failed: boolean;
     /** The row that the arrow keys have reached. */
     highlighted: EntrySummary | null;

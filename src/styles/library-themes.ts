@@ -3,7 +3,7 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
-import type { ColorScheme } from '@/models/settings';
+import type { Lighting } from '@/models/settings';
 
 import { fontFor } from './fonts';
 import { PALETTES } from './palette';
@@ -12,7 +12,7 @@ const PAPER_FONTS = configureFonts({
     config: { fontFamily: fontFor('').fontFamily, fontWeight: 'normal', letterSpacing: 0 },
 });
 
-export function paperTheme(scheme: ColorScheme): MD3Theme {
+export function paperTheme(scheme: Lighting): MD3Theme {
     const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
     const colors = PALETTES[scheme];
     const opposite = PALETTES[scheme === 'dark' ? 'light' : 'dark'];
@@ -43,7 +43,7 @@ export function paperTheme(scheme: ColorScheme): MD3Theme {
     };
 }
 
-export function navigationTheme(scheme: ColorScheme): Theme {
+export function navigationTheme(scheme: Lighting): Theme {
     const colors = PALETTES[scheme];
     return {
         dark: scheme === 'dark',

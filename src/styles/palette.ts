@@ -1,6 +1,6 @@
 // Every colour of the app, by role. NativeWind, Paper and the navigators all read from here.
 
-import type { ColorScheme } from '@/models/settings';
+import type { Lighting } from '@/models/settings';
 
 const WHITE = '#ffffff';
 const SHARED = { brand: '#208aef', fill: '#1572cc', onfill: WHITE };
@@ -48,4 +48,4 @@ const DARK: Palette = {
     purple: '#bd9af2',
 };
 
-export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT, dark: DARK };
+export const PALETTES: Record<Lighting, Palette> = { light: LIGHT, dark: DARK };

@@ -3,4 +3,4 @@
 export const TOUCH_TARGET = 44;
 
 /** Above the home bar. Taller than the navigator's own, for Kannada labels. */
-export const TAB_BAR_HEIGHT = 60;
+export const TAB_STRIP_HEIGHT = 60;

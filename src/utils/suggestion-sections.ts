@@ -13,7 +13,7 @@ export interface SuggestionRow {
     isBaseForm: boolean;
 }
 
-export interface Section {
+export interface SuggestionSection {
     kind: SectionKind;
     rows: SuggestionRow[];
 }
@@ -40,9 +40,9 @@ function wordsByKind(answer: Suggestions): [SectionKind, EntrySummary[]][] {
 }
 
 /** A word shows once, in the first section that has it. Empty sections are left out. */
-export function toSections(answer: Suggestions): Section[] {
+export function toSections(answer: Suggestions): SuggestionSection[] {
     const shown = new Set<number>();
-    const sections: Section[] = [];
+    const sections: SuggestionSection[] = [];
     for (const [kind, words] of wordsByKind(answer)) {
         const rows: SuggestionRow[] = [];
         for (const entry of words) {
@@ -59,6 +59,6 @@ export function toSections(answer: Suggestions): Section[] {
 }
 
 /** The words of `sections`, from top to bottom. */
-export function wordsOf(sections: Section[]): EntrySummary[] {
+export function wordsOf(sections: SuggestionSection[]): EntrySummary[] {
     return sections.flatMap(({ rows }) => rows.map(({ entry }) => entry));
 }

@@ -28,7 +28,7 @@ export interface KannadaLexicon {
 }
 
 /** Where Kannada has no word, the English core list explains in a phrase, which is no headword. */
-function isWordOrTerm(meaning: string): boolean {
+function canHeadEntry(meaning: string): boolean {
     return !meaning.includes(' ') || (countWords(meaning) === 2 && !EXPLAINING_WORD.test(meaning));
 }
 
@@ -51,7 +51,7 @@ export function createKannadaLexicon(
 
     core.kn.forEach(({ word, pos }) => add(word, pos, true));
     core.en.forEach(({ meanings, pos }) =>
-        meanings.filter(isWordOrTerm).forEach((meaning) => add(meaning, pos, true)),
+        meanings.filter(canHeadEntry).forEach((meaning) => add(meaning, pos, true)),
     );
     alar.forEach(({ headword, senses }) => senses.forEach(({ pos }) => add(headword, pos, false)));
 

@@ -11,7 +11,7 @@ import { coreScore, type Ranking, commonness } from '../ranking';
 import type { DictionarySense } from '../write-dictionary';
 
 const MAX_WORDS = 5;
-const MAX_DEFINITIONS = 12;
+const MAX_ALAR_SENSES = 12;
 /** Beside the core list's meanings, another word needs about three glossaries, or one and Alar. */
 const LEAST_SUPPORT_BESIDE_CORE = 1.9;
 /** What adds to a meaning's support from the sources, or takes from it. */
@@ -95,10 +95,10 @@ function orderSenses(
         return (
             (place >= 0 ? 2 * MAX_WORDS - place : 0) + (sense.pos === first?.pos ? 0.3 : 0) + weightOf(sense)
         );
-    }).slice(0, MAX_DEFINITIONS);
+    }).slice(0, MAX_ALAR_SENSES);
     return sortByScore(kept, ({ homograph, register }) => {
         const place = kept.findIndex((sense) => sense.homograph === homograph);
-        return -place - (register === 'dated' ? MAX_DEFINITIONS : 0);
+        return -place - (register === 'dated' ? MAX_ALAR_SENSES : 0);
     });
 }
 

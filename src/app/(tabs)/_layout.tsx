@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { fontFor } from '@/styles/fonts';
-import { TAB_BAR_HEIGHT } from '@/styles/sizes';
+import { TAB_STRIP_HEIGHT } from '@/styles/sizes';
 import { usePalette } from '@/context/theme';
 
 const TABS = [
@@ -26,7 +26,7 @@ export default function TabsLayout(): ReactElement {
         <Tabs
             screenOptions={{
                 header: ({ options }) => <ScreenHeader title={options.title} />,
-                tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+                tabBarStyle: { height: TAB_STRIP_HEIGHT + bottom },
                 tabBarInactiveTintColor: palette.quiet,
                 tabBarLabelPosition: 'below-icon',
                 // Four labels share the width, so like the system's own they keep their size.

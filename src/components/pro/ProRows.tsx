@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
+import { GroupRow } from '@/components/ui/GroupRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { usePro } from '@/hooks/use-pro';
 
@@ -13,12 +13,12 @@ export function ProRows(): ReactElement {
     const { proState = 'none', restore } = usePro();
     return (
         <RowGroup title={t('pro.name')}>
-            <Row
+            <GroupRow
                 label={t('pro.upgrade')}
                 value={proState === 'none' ? t('pro.benefit') : t(`pro.state.${proState}`)}
                 onPress={() => router.navigate('/upgrade')}
             />
-            <Row label={t('pro.restorePurchase')} onPress={restore} />
+            <GroupRow label={t('pro.restorePurchase')} onPress={restore} />
         </RowGroup>
     );
 }

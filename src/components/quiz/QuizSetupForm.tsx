@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Pills } from '@/components/ui/Choices';
 import { DirectionPills } from '@/components/ui/DirectionPills';
-import { Row } from '@/components/ui/Row';
+import { GroupRow } from '@/components/ui/GroupRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useDatabase } from '@/context/database';
 import { MIN_PLAN_WORDS, QUIZ_DIRECTIONS, QUIZ_LENGTHS, QUIZ_SOURCES, type QuizSetup } from '@/models/quiz';
@@ -37,15 +37,15 @@ export function QuizSetupForm({ canQuizPlan }: { canQuizPlan: boolean }): ReactE
     return (
         <>
             <RowGroup>
-                <Row label={t('quiz.direction')}>
+                <GroupRow label={t('quiz.direction')}>
                     <DirectionPills
                         label={t('quiz.direction')}
                         directions={QUIZ_DIRECTIONS}
                         value={direction}
                         onChange={setDirection}
                     />
-                </Row>
-                <Row
+                </GroupRow>
+                <GroupRow
                     label={t('quiz.source')}
                     detail={canQuizPlan ? undefined : t('study.needsMoreWords', { minimum: MIN_PLAN_WORDS })}
                 >
@@ -59,15 +59,15 @@ export function QuizSetupForm({ canQuizPlan }: { canQuizPlan: boolean }): ReactE
                         value={source}
                         onChange={setSource}
                     />
-                </Row>
-                <Row label={t('quiz.length')}>
+                </GroupRow>
+                <GroupRow label={t('quiz.length')}>
                     <Pills
                         label={t('quiz.length')}
                         options={QUIZ_LENGTHS.map((value) => ({ value, label: String(value) }))}
                         value={length}
                         onChange={setLength}
                     />
-                </Row>
+                </GroupRow>
             </RowGroup>
             <Button label={t('quiz.start')} disabled={isStarting} onPress={start} />
         </>

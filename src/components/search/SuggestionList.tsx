@@ -9,7 +9,7 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import type { WordKey } from '@/models/entry';
 import type { Suggestions } from '@/models/suggestions';
 import type { SearchStore } from '@/stores/search';
-import { wordsOf, type Section } from '@/utils/suggestion-sections';
+import { wordsOf, type SuggestionSection } from '@/utils/suggestion-sections';
 
 import { LateSuggestionCard, SuggestionCard, SuggestionChip } from './SuggestionCard';
 
@@ -20,7 +20,7 @@ const FRAME_HEIGHT = 240;
 interface SuggestionListProps {
     store: SearchStore;
     answer: Suggestions;
-    sections: Section[];
+    sections: SuggestionSection[];
     onOpen: (word: WordKey) => void;
 }
 

@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
+import { GroupRow } from '@/components/ui/GroupRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useDictionaryManifest } from '@/context/database';
 import { creditsFor } from '@/models/credits';
@@ -16,7 +16,7 @@ export function DictionaryFacts(): ReactElement {
         <>
             <RowGroup title={t('settings.dictionary')}>
                 {LANGUAGES.map((lang) => (
-                    <Row
+                    <GroupRow
                         key={lang}
                         label={t(`settings.words.${lang}`)}
                         value={manifest.headwords[lang].toLocaleString('en')}
@@ -25,9 +25,9 @@ export function DictionaryFacts(): ReactElement {
             </RowGroup>
             <RowGroup title={t('settings.credits')}>
                 {creditsFor(manifest).map(({ id, name, notice }) => (
-                    <Row key={id} label={name} detail={`${t(`settings.uses.${id}`)}\n${notice}`} />
+                    <GroupRow key={id} label={name} detail={`${t(`settings.uses.${id}`)}\n${notice}`} />
                 ))}
-                <Row label={t('settings.core')} detail={t('settings.uses.core')} />
+                <GroupRow label={t('settings.core')} detail={t('settings.uses.core')} />
             </RowGroup>
         </>
     );

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Pills } from '@/components/ui/Choices';
-import { Row } from '@/components/ui/Row';
+import { GroupRow } from '@/components/ui/GroupRow';
 import { LANGUAGES } from '@/models/entry';
 import { changeSetting, useSettings } from '@/stores/settings';
 
@@ -12,7 +12,7 @@ export function LanguageRow(): ReactElement {
     const { t } = useTranslation();
     const uiLang = useSettings((settings) => settings.uiLang);
     return (
-        <Row label={t('settings.uiLang')}>
+        <GroupRow label={t('settings.uiLang')}>
             <Pills
                 label={t('settings.uiLang')}
                 // Each language names itself, so that one who can't read the other finds the way back.
@@ -23,6 +23,6 @@ export function LanguageRow(): ReactElement {
                 value={uiLang}
                 onChange={(chosen) => void changeSetting('uiLang', chosen)}
             />
-        </Row>
+        </GroupRow>
     );
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DirectionPills } from '@/components/ui/DirectionPills';
-import { Row } from '@/components/ui/Row';
+import { GroupRow } from '@/components/ui/GroupRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useDatabase } from '@/context/database';
 import { SEARCH_DIRECTIONS } from '@/models/suggestions';
@@ -26,15 +26,15 @@ export function SearchSettings(): ReactElement {
 
     return (
         <RowGroup title={t('settings.search')}>
-            <Row label={t('settings.defaultDirection')}>
+            <GroupRow label={t('settings.defaultDirection')}>
                 <DirectionPills
                     label={t('settings.defaultDirection')}
                     directions={SEARCH_DIRECTIONS}
                     value={direction}
                     onChange={(chosen) => void changeSetting('defaultDirection', chosen)}
                 />
-            </Row>
-            <Row danger label={t('settings.clearRecent')} onPress={clearRecent} />
+            </GroupRow>
+            <GroupRow danger label={t('settings.clearRecent')} onPress={clearRecent} />
         </RowGroup>
     );
 }

@@ -3,7 +3,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
+import { GroupRow } from '@/components/ui/GroupRow';
 import { useSheets } from '@/hooks/use-sheets';
 import { useVoiceHelp, VOICE_SETTINGS } from '@/hooks/use-speech';
 import { useVoices } from '@/hooks/use-voices';
@@ -18,11 +18,11 @@ export function VoiceRow({ lang }: { lang: Lang }): ReactElement {
     const savedId = useSettings((settings) => settings[VOICE_SETTINGS[lang]]);
     const label = t(`settings.voice.${lang}`);
     if (!voices) {
-        return <Row label={label} />;
+        return <GroupRow label={label} />;
     }
     if (lang === 'kn' && voices.length === 0) {
         return (
-            <Row
+            <GroupRow
                 label={label}
                 value={help.label}
                 detail={t('speech.noKannadaVoice')}
@@ -47,5 +47,5 @@ export function VoiceRow({ lang }: { lang: Lang }): ReactElement {
         }
     }
 
-    return <Row label={label} value={current.label} onPress={chooseVoice} />;
+    return <GroupRow label={label} value={current.label} onPress={chooseVoice} />;
 }

@@ -14,7 +14,7 @@ import { LoadFailed } from './LoadFailed';
 import { PlanRow } from './PlanRow';
 import { QuizButtons } from './QuizButtons';
 
-const FILTERS = ['all', ...STUDY_STATUSES] as const;
+const STATUS_CHIPS = ['all', ...STUDY_STATUSES] as const;
 
 export function PlanList(): ReactElement | null {
     const { t } = useTranslation();
@@ -40,7 +40,10 @@ export function PlanList(): ReactElement | null {
                     {!isPlanEmpty && (
                         <FilterChips
                             label={t('study.filter')}
-                            options={FILTERS.map((value) => ({ value, label: t(`study.status.${value}`) }))}
+                            options={STATUS_CHIPS.map((value) => ({
+                                value,
+                                label: t(`study.status.${value}`),
+                            }))}
                             value={filter}
                             onChange={setFilter}
                         />

@@ -6,7 +6,7 @@ import { Snackbar, useTheme } from 'react-native-paper';
 
 import { dismissMessage, useMessage } from '@/stores/messages';
 import { fontFor } from '@/styles/fonts';
-import { TAB_BAR_HEIGHT, TOUCH_TARGET } from '@/styles/sizes';
+import { TAB_STRIP_HEIGHT, TOUCH_TARGET } from '@/styles/sizes';
 
 const DEFAULT_DURATION_MS = 5000;
 
@@ -31,7 +31,7 @@ export function MessageBar(): ReactElement | null {
             visible
             duration={durationMs}
             onDismiss={() => dismissMessage(id)}
-            wrapperStyle={{ bottom: TAB_BAR_HEIGHT, maxWidth: 640, alignSelf: 'center' }}
+            wrapperStyle={{ bottom: TAB_STRIP_HEIGHT, maxWidth: 640, alignSelf: 'center' }}
             action={
                 action && {
                     ...action,

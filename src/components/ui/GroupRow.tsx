@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
-interface RowProps {
+interface GroupRowProps {
     label: string;
     /** Shown at the right. */
     value?: string;
@@ -20,7 +20,14 @@ interface RowProps {
     children?: ReactNode;
 }
 
-export function Row({ label, value, detail, onPress, danger = false, children }: RowProps): ReactElement {
+export function GroupRow({
+    label,
+    value,
+    detail,
+    onPress,
+    danger = false,
+    children,
+}: GroupRowProps): ReactElement {
     const text = (
         <View className="shrink grow">
             <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
